@@ -1,0 +1,143 @@
+"""The gradebook report: one CSV row for each submission."""
+
+import csv
+import io
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import tzinfo
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from quizfern.attempts.scoring import calculate_percent
+from quizfern.database import Database
+from quizfern.models import Attempt, Response, Submission
+from quizfern.models.question import QuestionType
+from quizfern.questions.schemas import QuestionSnapshot
+from quizfern.quizzes.snapshots import load_snapshots
+from quizfern.results.device_numbers import get_device_numbers
+from quizfern.results.spreadsheet_text import escape_cell
+
+BATCH_SIZE = 500
+# Without it, Excel reads the file in the system's legacy encoding.
+BYTE_ORDER_MARK = "\ufeff"
+SUBMISSION_HEADINGS = (
+    "Name",
+    "Attempt",
+    "Best attempt",
+    "Score",
+    "Max score",
+    "Percent",
+    "Duration (s)",
+    "Submitted at",
+    "Late",
+)
+
+Cells = list[str | float]
+
+
+def stream_report(database: Database, quiz_id: str, time_zone: tzinfo) -> Iterator[str]:
+    """Yield the report in batches. Each batch has its own transaction, so a slow client holds none open."""
+    with database.begin_read() as session:
+        questions = load_snapshots(session.connection(), quiz_id)
+        attempt_ids = list_attempt_ids(session, quiz_id)
+    yield BYTE_ORDER_MARK + format_rows([build_header(questions)])
+    for offset in range(0, len(attempt_ids), BATCH_SIZE):
+        with database.begin_read() as session:
+            rows = build_rows(
+                session, quiz_id, attempt_ids[offset : offset + BATCH_SIZE], questions, time_zone
+            )
+        yield format_rows(rows)
+
+
+def list_attempt_ids(session: Session, quiz_id: str) -> Sequence[str]:
+    """Return the quiz's attempt ids by name, then device number, then attempt number."""
+    first_start = func.min(Attempt.started_at).over(
+        partition_by=[Attempt.normalized_name, Attempt.device_token]
+    )
+    return session.scalars(
+        select(Attempt.id)
+        .filter_by(quiz_id=quiz_id)
+        .order_by(Attempt.sort_name, first_start, Attempt.device_token, Attempt.attempt_no)
+    ).all()
+
+
+def build_header(questions: Sequence[QuestionSnapshot]) -> Cells:
+    cells: Cells = list(SUBMISSION_HEADINGS)
+    for number, question in enumerate(questions, start=1):
+        # The prefix makes the cell text, whatever the stem starts with.
+        cells += [f"Q{number}: {question.stem}", f"Q{number} points"]
+    return cells
+
+
+def build_rows(
+    session: Session,
+    quiz_id: str,
+    attempt_ids: Sequence[str],
+    questions: Sequence[QuestionSnapshot],
+    time_zone: tzinfo,
+) -> list[Cells]:
+    """Return a row for each of attempt_ids that has a submission, in the same order."""
+    records = session.execute(
+        select(Attempt, Submission).join(Submission).where(Attempt.id.in_(attempt_ids))
+    ).all()
+    device_numbers = get_device_numbers(session, quiz_id, [attempt for attempt, _ in records])
+    answer_cells = load_answer_cells(session, [submission.id for _, submission in records], questions)
+    rows_by_attempt_id = {}
+    for attempt, submission in records:
+        cells = build_submission_cells(attempt, submission, device_numbers.get(attempt.id), time_zone)
+        for question in questions:
+            cells += answer_cells.get((submission.id, question.id), ("", 0))
+        rows_by_attempt_id[attempt.id] = cells
+    return [rows_by_attempt_id[attempt_id] for attempt_id in attempt_ids if attempt_id in rows_by_attempt_id]
+
+
+def build_submission_cells(
+    attempt: Attempt, submission: Submission, device_no: int | None, time_zone: tzinfo
+) -> Cells:
+    name = f"{attempt.participant_name} (device {device_no})" if device_no else attempt.participant_name
+    return [
+        escape_cell(name),
+        attempt.attempt_no,
+        "Yes" if submission.is_best else "No",
+        submission.score,
+        submission.max_score,
+        calculate_percent(submission.score, submission.max_score),
+        submission.duration_ms / 1000,
+        submission.submitted_at.astimezone(time_zone).isoformat(sep=" ", timespec="seconds"),
+        "Yes" if submission.is_late else "No",
+    ]
+
+
+def load_answer_cells(
+    session: Session, submission_ids: Sequence[int], questions: Sequence[QuestionSnapshot]
+) -> dict[tuple[int, str], tuple[str, int]]:
+    """Return (answer, points) by (submission id, question id)."""
+    questions_by_id = {question.id: question for question in questions}
+    rows = session.connection().execute(
+        select(
+            Response.submission_id,
+            Response.question_id,
+            Response.selected_option_ids,
+            Response.text_answer,
+            Response.points_awarded,
+        ).where(Response.submission_id.in_(submission_ids))
+    )
+    return {
+        (submission_id, question_id): (format_answer(questions_by_id[question_id], option_ids, text), points)
+        for submission_id, question_id, option_ids, text, points in rows.all()
+    }
+
+
+def format_answer(question: QuestionSnapshot, selected_option_ids: list[str], text_answer: str | None) -> str:
+    answer = text_answer or "; ".join(
+        [option.text for option in question.options if option.id in selected_option_ids]
+    )
+    # "True" and "False" are fixed options here, and keep their meaning as spreadsheet booleans.
+    return answer if question.type is QuestionType.TRUE_FALSE else escape_cell(answer)
+
+
+def format_rows(rows: Iterable[Cells]) -> str:
+    output = io.StringIO()
+    # All text is quoted, because some programs also split unquoted cells at semicolons and tabs.
+    csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(rows)
+    return output.getvalue()
