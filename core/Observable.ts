@@ -1,0 +1,13 @@
+/** The base of a store that notifies listeners. `subscribe` suits React's useSyncExternalStore. */
+export class Observable {
+  private readonly listeners = new Set<() => void>();
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  protected notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,4 @@
+import { renderPage } from '../renderPage';
+import { JoinPage } from '../views/JoinPage';
+
+renderPage(<JoinPage />);
