@@ -1,0 +1,14 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../../package.json';
+
+const config: ExpoConfig = {
+  name: 'Quizfern preview',
+  slug: 'quizfern-preview',
+  version,
+  platforms: ['web'],
+  web: { favicon: '../../assets/favicon.png' },
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,50 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+export function DiscardDialog(props: { onConfirm(): unknown; onClose(): void }) {
+  return (
+    <ConfirmDialog
+      {...props}
+      title="Discard your changes?"
+      message="They have not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+    />
+  );
+}
+
+interface LeaveGuard {
+  /** Render it in the screen. */
+  dialog: ReactNode;
+  /** Call it after saving, before navigating away. */
+  allowLeaving(): void;
+}
+
+/** Asks before the header's button, Android's back button or the iOS swipe leaves unsaved changes. */
+export function useLeaveGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): LeaveGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isAllowedRef.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  function discardChanges(action: NavigationAction): void {
+    onDiscard?.();
+    navigation.dispatch(action);
+  }
+
+  return {
+    dialog: blockedAction && (
+      <DiscardDialog onConfirm={() => discardChanges(blockedAction)} onClose={() => setBlockedAction(null)} />
+    ),
+    allowLeaving() {
+      isAllowedRef.current = true;
+    },
+  };
+}
