@@ -10,9 +10,8 @@ const env = {
   ...process.env,
 };
 
-const { status } = spawnSync(['expo', ...process.argv.slice(2)].join(' '), {
+const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...process.argv.slice(2)], {
   env,
-  shell: true,
   stdio: 'inherit',
 });
 process.exit(status ?? 1);

@@ -28,6 +28,7 @@ export class AttemptManager {
   readonly store: AttemptStore;
   readonly environment: AttemptEnvironment;
   private readonly timerCancelersById = new Map<string, () => void>();
+  private isPaused = false;
 
   constructor(environment: AttemptEnvironment) {
     this.environment = environment;
@@ -36,6 +37,7 @@ export class AttemptManager {
 
   /** Call at launch, on returning to the foreground and on reconnecting. */
   async resumeAttempts(): Promise<void> {
+    this.isPaused = false;
     await this.store.loadAttempts();
     await Promise.all(this.store.listAttempts().map((attempt) => this.resumeAttempt(attempt)));
   }
@@ -91,12 +93,10 @@ export class AttemptManager {
     }
   }
 
-  /** Deletes every attempt and its timer. */
-  async discardAttempts(): Promise<void> {
-    for (const { id } of this.store.listAttempts()) {
-      this.cancelTimer(id);
-      await this.store.deleteAttempt(id);
-    }
+  /** Stops auto-submitting and retrying until resumeAttempts is called. */
+  pauseAttempts(): void {
+    this.isPaused = true;
+    this.timerCancelersById.forEach((cancelTimer) => cancelTimer());
   }
 
   private async handleSendError(attemptId: string, error: unknown): Promise<void> {
@@ -162,6 +162,7 @@ export class AttemptManager {
   }
 
   private setTimer(attemptId: string, delayMs: number, callback: () => void): void {
+    if (this.isPaused) return;
     this.cancelTimer(attemptId);
     this.timerCancelersById.set(attemptId, this.environment.clock.scheduleCall(callback, delayMs));
   }

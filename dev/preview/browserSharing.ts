@@ -1,5 +1,5 @@
-import { toPng } from 'html-to-image';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { toPng } from 'html-to-image';
 
 import { showSuccessToast } from '@/components/common/Toast';
 import type { LocalFile, PrintJob, SharingServices } from '@/services/device/types';

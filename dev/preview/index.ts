@@ -1,5 +1,7 @@
 /** The entry point of the browser preview: the phone app, with browser versions of the device services. */
 
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

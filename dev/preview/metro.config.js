@@ -2,7 +2,9 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['core', 'node_modules', 'src'].map((directory) => path.resolve(__dirname, '../..', directory));
+config.watchFolders = ['core', 'node_modules', 'src'].map((directory) =>
+  path.resolve(__dirname, '../..', directory),
+);
 // In a browser, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

@@ -43,7 +43,9 @@ test('signing in to an empty account', async ({ page, appUser, server }) => {
   await appUser.pressControl('Publish');
   await captureState('builder-errors', 'Add at least one question to publish.');
 
-  await page.route(LIST_REQUESTS, (route) => route.continue({ headers: { Authorization: 'Bearer expired' } }));
+  await page.route(LIST_REQUESTS, (route) =>
+    route.continue({ headers: { Authorization: 'Bearer expired' } }),
+  );
   await page.reload();
   await captureState('sign-in-expired', /Your session has ended/);
 });

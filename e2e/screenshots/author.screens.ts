@@ -19,7 +19,10 @@ for (const [sampleName, sample] of Object.entries(SAMPLES)) {
 
     test.beforeEach(async ({ appUser, author, signIn }) => {
       captureState = createCapture(appUser, `author/${sampleName}`);
-      await author.sendRequest('PATCH', '/me', { name: sample.participantName, organization: sample.organization });
+      await author.sendRequest('PATCH', '/me', {
+        name: sample.participantName,
+        organization: sample.organization,
+      });
       quiz = await author.publishQuiz(sample.quiz);
       await signIn();
     });

@@ -20,7 +20,9 @@ export function createCapture(user: BrowserUser, directory: string) {
         await page.emulateMedia({ colorScheme });
         // Longer than any animation.
         await page.waitForTimeout(350);
-        await page.screenshot({ path: `screenshots/${directory}/${colorScheme}-${viewport.width}/${stateName}.png` });
+        await page.screenshot({
+          path: `screenshots/${directory}/${colorScheme}-${viewport.width}/${stateName}.png`,
+        });
       }
     }
     await page.setViewportSize(PHONES[1].viewport);

@@ -9,13 +9,20 @@ test('AI generation', async ({ page, appUser, signIn }) => {
   await signIn();
   await appUser.pressControl('Question bank', 'tab');
   await appUser.pressControl('Generate with AI');
-  await appUser.fillField('What should the questions cover?', 'Photosynthesis for 13-year-olds: what goes in, what comes out, and where it happens.');
+  await appUser.fillField(
+    'What should the questions cover?',
+    'Photosynthesis for 13-year-olds: what goes in, what comes out, and where it happens.',
+  );
   await appUser.fillField('Number of questions', '10');
   await captureState('generate', '20 of 20 left today');
 
   await appUser.pressControl('PDF', 'tab');
   await captureState('generate-pdf', 'Choose a PDF');
-  await appUser.chooseFile('Choose a PDF', { name: 'Leaf worksheet.pdf', mimeType: 'application/pdf', buffer: image });
+  await appUser.chooseFile('Choose a PDF', {
+    name: 'Leaf worksheet.pdf',
+    mimeType: 'application/pdf',
+    buffer: image,
+  });
   await appUser.pressControl('Generate');
   await captureState('generate-pdf-refused', 'This file is not a PDF.');
 
@@ -27,7 +34,11 @@ test('AI generation', async ({ page, appUser, signIn }) => {
   await captureState('generate-photo-denied', 'Open settings');
   await appUser.pressControl('Not now');
 
-  await page.route('**/generation-jobs', (route) => captureState('generate-uploading', 'Sending your source').then(() => route.abort()), { times: 1 });
+  await page.route(
+    '**/generation-jobs',
+    (route) => captureState('generate-uploading', 'Sending your source').then(() => route.abort()),
+    { times: 1 },
+  );
   await appUser.pressControl('Generate');
   await captureState('generate-failed', 'Generation failed');
   await page.route('**/generation-jobs/*-*', () => undefined);

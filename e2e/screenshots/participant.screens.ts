@@ -10,7 +10,13 @@ for (const [sampleName, sample] of Object.entries(SAMPLES)) {
 
       for (const [scenarioName, visitStates] of Object.entries(PARTICIPANT_SCENARIOS)) {
         test(scenarioName, async ({ participant, author, server }) => {
-          await visitStates({ participant, author, server, sample, onState: createCapture(participant, `participant-${client}/${sampleName}`) });
+          await visitStates({
+            participant,
+            author,
+            server,
+            sample,
+            onState: createCapture(participant, `participant-${client}/${sampleName}`),
+          });
         });
       }
     });

@@ -15,7 +15,8 @@ export class BrowserUser {
   }
 
   async openPath(path: string) {
-    await this.page.goto(this.origin + path);
+    // The sign-in callback navigates to the app before its load event.
+    await this.page.goto(this.origin + path, { waitUntil: 'commit' });
   }
 
   getControl(name: string | RegExp, role: Role = 'button') {

@@ -23,7 +23,8 @@ page.render(scale=3).to_pil().save(image, "PNG")
 print(json.dumps({
     "pageCount": len(document),
     "pageSize": page.get_size(),
-    "text": page.get_textpage().get_text_bounded(),
+    # PDFium reports a hyphen at the end of a line as U+0002.
+    "text": page.get_textpage().get_text_bounded().replace(chr(2), "-"),
     "image": base64.b64encode(image.getvalue()).decode(),
 }))`;
 

@@ -14,6 +14,7 @@ from quizfern.clock import get_system_time
 from quizfern.context import AppContext, Integrations
 from quizfern.models import Author, Question, Quiz
 from quizfern.models.base import generate_id
+from quizfern.models.question import Difficulty
 from quizfern.models.quiz import QuizStatus
 from quizfern.questions.schemas import QuestionInput
 from quizfern.questions.service import save_questions
@@ -26,7 +27,7 @@ PARTICIPANT_NAMES = (
     "Amara O.,Jonas,Linh Trần,Mateo,Priya S.,Zoë,Kwame,Noor,Elias,Sofia,Ελένη,Hiro,Maya,Tomasz,Aisha,Ben,"
     "Chloé,Diego,Freya,Idris,Jun,Leila,Oskar,Ruby,Yusuf,Wren"
 )
-CORRECT_ANSWER_PROBABILITY = 0.68
+CORRECT_ANSWER_PROBABILITIES = {Difficulty.EASY: 0.9, Difficulty.MEDIUM: 0.75, Difficulty.HARD: 0.5}
 
 
 @dataclass(frozen=True)
@@ -103,7 +104,7 @@ class DemoSeeder:
         accept_submission(self.context, share_code, device_token, submission, submitted_at)
 
     def generate_response(self, question: Question) -> ResponseInput:
-        is_correct = self.random.random() < CORRECT_ANSWER_PROBABILITY
+        is_correct = self.random.random() < CORRECT_ANSWER_PROBABILITIES[question.difficulty]
         if question.accepted_answers:
             text_answer = question.accepted_answers[0] if is_correct else "not sure"
             return ResponseInput(question_id=question.id, text_answer=text_answer)

@@ -36,7 +36,7 @@ export function usePreviewFlow(quiz: QuizFormValues): QuizFlow {
     });
   });
   const [flow] = useState(() => new QuizFlow(manager, PREVIEW_SHARE_CODE));
-  useEffect(() => () => void manager.discardAttempts(), [manager]);
+  useEffect(() => () => manager.pauseAttempts(), [manager]);
   return flow;
 }
 

@@ -32,9 +32,9 @@ export function CapsuleTabBar({ state, descriptors, navigation, insets }: Bottom
   return (
     <Animated.View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[layout.column, styles.frame, { paddingBottom: Math.max(insets.bottom, 12) }, tabBarStyle]}
+      style={[layout.column, styles.frame, tabBarStyle]}
     >
-      <View role="tablist" style={styles.capsule}>
+      <View role="tablist" style={[styles.capsule, { marginBottom: Math.max(insets.bottom, 12) }]}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon } = descriptors[route.key].options;
           const isSelected = index === state.index;

@@ -63,5 +63,6 @@ export function startAppServices({
     unsubscribeFromSession();
     unsubscribeFromConnectivity();
     appStateSubscription.remove();
+    attemptManager.pauseAttempts();
   };
 }

@@ -15,9 +15,11 @@ interface MessageProps {
   tone?: Tone;
   title: string;
   message: string;
+  /** Leaves out the illustration, where it would push the message off the screen. */
+  isCompact?: boolean;
 }
 
-export function IllustratedMessage({ icon, tone = 'primary', title, message }: MessageProps) {
+function Illustration({ icon, tone }: { icon: IconName; tone: Tone }) {
   const colors = useColors();
   const drawing = buildIllustrationSvg({
     circle: colors[`${tone}Container`],
@@ -26,13 +28,19 @@ export function IllustratedMessage({ icon, tone = 'primary', title, message }: M
     line: colors.inputBorder,
   });
   return (
-    <View style={styles.message}>
-      <View aria-hidden style={styles.illustration}>
-        <SvgXml xml={drawing} width={220} height={164} />
-        <View style={[styles.tile, { backgroundColor: colors[tone] }]}>
-          <Icon name={icon} size={24} color="surface" />
-        </View>
+    <View aria-hidden style={styles.illustration}>
+      <SvgXml xml={drawing} width={220} height={164} />
+      <View style={[styles.tile, { backgroundColor: colors[tone] }]}>
+        <Icon name={icon} size={24} color="surface" />
       </View>
+    </View>
+  );
+}
+
+export function IllustratedMessage({ icon, tone = 'primary', title, message, isCompact }: MessageProps) {
+  return (
+    <View style={styles.message}>
+      {!isCompact && <Illustration icon={icon} tone={tone} />}
       <Text role="heading" variant="title" style={layout.centeredText}>
         {title}
       </Text>

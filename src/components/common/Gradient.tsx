@@ -48,12 +48,20 @@ export function GradientHeader({ style, children }: Props) {
 
 /** Stays behind the status bar when a GradientHeader scrolls away, so that its light content is legible. */
 export function StatusBarBackdrop() {
-  return <View style={[styles.backdrop, { height: useSafeAreaInsets().top }]} />;
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={[fixedColors.headerStart, fixedColors.headerMiddle]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={[styles.backdrop, { height: insets.top }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   gradient: { overflow: 'hidden' },
   fern: { position: 'absolute', right: -20, bottom: -24, opacity: 0.2, transform: [{ scaleX: -1 }] },
   content: { gap: 12 },
-  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: fixedColors.headerStart },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

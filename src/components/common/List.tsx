@@ -119,7 +119,7 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.label}
+        accessibilityLabel={content.label}
         hitSlop={12}
         value={value}
         onValueChange={onChange}
@@ -149,7 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1, marginRight: 'auto' },
   label: { fontFamily: fonts.medium },
-  value: { maxWidth: '42%' },
+  value: { flex: 1, minWidth: 48, textAlign: 'right' },
 }));

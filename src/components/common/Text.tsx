@@ -21,7 +21,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Prop
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[typography[variant], { color: textColor, maxWidth: '100%' }, style]}
+      style={[typography[variant], { color: textColor, minWidth: 0, maxWidth: '100%' }, style]}
     />
   );
 }

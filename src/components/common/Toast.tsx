@@ -40,7 +40,7 @@ function renderToast({
     <View aria-hidden={!isVisible} style={[layout.column, styles.frame]}>
       <Card style={[layout.row, styles.card]}>
         <IconTile icon={isError ? 'alert' : 'checkmark'} tone={isError ? 'error' : 'primary'} size={32} />
-        <Text variant="label" style={layout.shrink}>
+        <Text variant="label" style={layout.fill}>
           {text1}
         </Text>
         {onRetry && (
@@ -67,6 +67,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', pointerEvents: 'box-none' },
-  card: { maxWidth: '100%', paddingVertical: 8, paddingLeft: 8, boxShadow: shadows.raised },
+  frame: { pointerEvents: 'box-none' },
+  card: { minHeight: 56, paddingVertical: 8, boxShadow: shadows.raised },
 });

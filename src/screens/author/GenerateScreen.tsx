@@ -50,6 +50,7 @@ export function GenerateScreen({ navigation, route }: ScreenProps<'Generate'>) {
         generationForm={generationForm}
         quota={quota}
         refusalMessage={refusalMessage}
+        onSourceChange={clearJob}
         onGenerate={generation.run}
       />
     );

@@ -12,13 +12,25 @@ import { buildFlyerCss } from './flyerStyles';
 
 const BRAND_HTML = `<p class="brand">${buildLogoSvg(fixedColors.paper, lightColors.primary)}Quizfern</p>`;
 
+// A question mark and clock hands, in the order of describeQuizSize.
+const FACT_ICON_PATHS = ['M7.6 8a2.4 2.4 0 1 1 3.4 2.2c-.7.3-1 .8-1 1.5M10 14.2v.1', 'M10 5v5.4h3.6'];
+
+export function buildFactIconSvg(factIndex: number): string {
+  const shapes = `<circle cx="10" cy="10" r="8.5"/><path d="${FACT_ICON_PATHS[factIndex]}"/>`;
+  return buildSvg(
+    20,
+    20,
+    `<g fill="none" stroke="${lightColors.primary}" stroke-width="1.4" stroke-linecap="round">${shapes}</g>`,
+  );
+}
+
 export function buildFramedQrSvg(shareUrl: string): string {
   const frame = `<rect x="0.5" y="0.5" width="99" height="99" rx="6" fill="none" stroke="${lightColors.primary}" stroke-width="0.7"/>`;
   return buildSvg(100, 100, `<g transform="translate(3 3)">${drawQrCode(shareUrl, 'print', 94)}</g>${frame}`);
 }
 
 function buildPosterHtml({ quiz, organization }: Flyer): string {
-  const facts = describeQuizSize(quiz).map((fact) => `<span>${fact}</span>`);
+  const facts = describeQuizSize(quiz).map((fact, index) => `<span>${buildFactIconSvg(index)}${fact}</span>`);
   const steps = POSTER_STEPS.map((step, index) => `<p><b>${index + 1}</b>${step}</p>`);
   return `
     <main class="poster">

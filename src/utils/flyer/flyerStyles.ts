@@ -36,7 +36,11 @@ export function buildFlyerCss({ quiz, paperName }: Flyer): string {
     .poster h1 { font-size: ${fontSizes.posterTitle}pt; line-height: 1.15; }
     .description { font-size: ${fontSizes.description}pt; }
     .facts { display: flex; justify-content: center; gap: 8pt; font-weight: 600; }
-    .facts span { padding: 6pt 12pt; border: 1pt solid ${colors.inputBorder}; border-radius: 8pt; }
+    .facts span {
+      display: flex; align-items: center; gap: 5pt; padding: 6pt 12pt;
+      border: 1pt solid ${colors.inputBorder}; border-radius: 8pt;
+    }
+    .facts svg { width: 13pt; }
     .poster .qr { position: relative; flex: 1; }
     .poster .qr > svg { position: absolute; width: 100%; height: 100%; }
     .poster .code { font-size: 32pt; }
@@ -60,6 +64,6 @@ export function buildFlyerCss({ quiz, paperName }: Flyer): string {
     }
     .handouts section > svg { flex: none; width: 112pt; }
     .handouts section > div { display: grid; gap: 5pt; }
-    .handouts h1 { font-size: ${fontSizes.handoutTitle}pt; }
+    .handouts h1 { font-size: ${fontSizes.handoutTitle}pt; text-wrap: balance; }
     .handouts .code { font-size: 13pt; }`;
 }

@@ -7,6 +7,7 @@ import { layout } from '@/constants/layout';
 import type { FilteredBank } from '@/hooks/useBankFilter';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import type { Loadable } from '@/hooks/useDocument';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { BankQuestion } from '@/services/offline/bank';
 import { EMPTY_FILTER } from '@/utils/bankSearch';
@@ -26,6 +27,7 @@ export function QuestionList({
   renderQuestion,
 }: Props) {
   const paddingBottom = useBottomPadding();
+  const isSmallScreen = useIsSmallScreen();
   const refreshProps = usePullToRefresh(query);
   return (
     <>
@@ -42,6 +44,7 @@ export function QuestionList({
             icon="search"
             title="No matching questions"
             message="Try other words, or fewer filters."
+            isCompact={isSmallScreen}
           >
             <Button
               label="Clear search and filters"

@@ -33,7 +33,11 @@ export function CloseConfirmation({ quiz, onClose }: Props) {
 export function DeleteConfirmation({ quiz, onClose }: Props) {
   const { removeQuiz } = useQuizMutations();
   const submissionCount = useQuizActivity(quiz.id).data?.submittedCount ?? quiz.submissionCount;
-  const consequences = `This also deletes ${formatCount(submissionCount, 'submission')}. Its link and any printed QR codes will stop working. `;
+  const submissionText =
+    submissionCount > 0
+      ? `This also deletes ${formatCount(submissionCount, 'submission')}.`
+      : 'It has no submissions.';
+  const consequences = `${submissionText} Its link and any printed QR codes will stop working. `;
   return (
     <Confirmation
       message={`${quiz.status === 'draft' ? '' : consequences}Its questions stay in your bank. You cannot undo this.`}

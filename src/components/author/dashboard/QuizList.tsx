@@ -11,6 +11,7 @@ import { layout } from '@/constants/layout';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import type { Loadable } from '@/hooks/useDocument';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useStackNavigation } from '@/navigation/routes';
 
@@ -37,6 +38,7 @@ export function QuizList({ quizzes, query }: { quizzes: QuizSummary[]; query: Lo
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const bottomPadding = useBottomPadding();
+  const isSmallScreen = useIsSmallScreen();
   const refreshProps = usePullToRefresh(query);
   const [chosenStatus, setChosenStatus] = useState<QuizStatus>();
   const [menuQuiz, setMenuQuiz] = useState<QuizSummary | null>(null);
@@ -67,7 +69,7 @@ export function QuizList({ quizzes, query }: { quizzes: QuizSummary[]; query: Lo
         key={status}
         data={quizzes.filter((quiz) => quiz.status === status)}
         contentContainerStyle={[layout.content, { paddingBottom: bottomPadding + NEW_QUIZ_BUTTON_CLEARANCE }]}
-        ListEmptyComponent={<EmptyState {...EMPTY_TABS[status]} />}
+        ListEmptyComponent={<EmptyState {...EMPTY_TABS[status]} isCompact={isSmallScreen} />}
         renderItem={({ item: quiz }) => (
           <QuizCard
             quiz={quiz}

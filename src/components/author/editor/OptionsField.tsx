@@ -66,6 +66,7 @@ export function OptionsField({ form, hint }: { form: QuestionFormHandle; hint: s
                 }}
                 label={label}
                 placeholder={label}
+                multiline
                 autoFocus={hasAddedOption}
                 enterKeyHint="next"
                 submitBehavior="submit"

@@ -21,6 +21,7 @@ import { layout } from '@/constants/layout';
 import { fonts } from '@/constants/theme';
 import type { GenerationFormHandle } from '@/hooks/useGenerationForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { PickedFile } from '@/services/device/types';
 import { toggleItem } from '@/utils/arrays';
 import { formatDayAndTime } from '@/utils/dates';
 import { CARD_COUNT_RANGE } from '@/utils/generationForm';
@@ -45,6 +46,7 @@ interface Props {
   generationForm: GenerationFormHandle;
   quota: GenerationQuota | undefined;
   refusalMessage: string | null;
+  onSourceChange(): void;
   onGenerate(): void;
 }
 
@@ -52,6 +54,7 @@ export function GenerationForm({
   generationForm: { form, values },
   quota,
   refusalMessage,
+  onSourceChange,
   onGenerate,
 }: Props) {
   const isOnline = useIsOnline();
@@ -59,6 +62,16 @@ export function GenerationForm({
   const { errors, submitCount, isSubmitted } = useFormState({ control });
   const revalidation = { shouldValidate: isSubmitted };
   const unavailability = describeUnavailability(quota);
+
+  function changeSourceType(sourceType: SourceType): void {
+    setValue('sourceType', sourceType);
+    onSourceChange();
+  }
+
+  function changeFiles(fieldName: 'pdfs' | 'photos', files: PickedFile[]): void {
+    setValue(fieldName, files, revalidation);
+    onSourceChange();
+  }
   return (
     <>
       <FormScrollView errorKey={submitCount}>
@@ -67,7 +80,7 @@ export function GenerationForm({
           label="Source"
           segments={SOURCE_SEGMENTS}
           value={values.sourceType}
-          onChange={(sourceType) => setValue('sourceType', sourceType)}
+          onChange={changeSourceType}
         />
         {values.sourceType === 'prompt' && (
           <TextField
@@ -83,14 +96,14 @@ export function GenerationForm({
           <PdfField
             files={values.pdfs}
             errorMessage={errors.pdfs?.message}
-            onChange={(files) => setValue('pdfs', files, revalidation)}
+            onChange={(files) => changeFiles('pdfs', files)}
           />
         )}
         {values.sourceType === 'photo' && (
           <PhotosField
             files={values.photos}
             errorMessage={errors.photos?.message}
-            onChange={(files) => setValue('photos', files, revalidation)}
+            onChange={(files) => changeFiles('photos', files)}
           />
         )}
         <FieldError message={refusalMessage} />

@@ -32,4 +32,4 @@ export function StatCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '48.5%' } });

@@ -9,6 +9,7 @@ import { ListGroup, ListRow } from '@/components/common/List';
 import { Text } from '@/components/common/Text';
 import { listChoices } from '@/constants/labels';
 import { layout } from '@/constants/layout';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useSubmissions } from '@/hooks/useResults';
 import { useStackNavigation } from '@/navigation/routes';
 import { formatDayAndTime } from '@/utils/dates';
@@ -37,17 +38,26 @@ function describeSubmission({
   return {
     caption: details.filter(Boolean).join(' · '),
     trailingLabel: `${score} of ${maxScore}, ${percent}%`,
-    trailing: (
-      <>
-        <Text variant="label" color="textSecondary">
-          {score}/{maxScore}
-        </Text>
-        <View style={styles.percent}>
-          <Badge label={`${percent}%`} tone={getPercentTone(percent)} />
-        </View>
-      </>
-    ),
+    trailing: <SubmissionScore score={score} maxScore={maxScore} percent={percent} />,
   };
+}
+
+function SubmissionScore({
+  score,
+  maxScore,
+  percent,
+}: Pick<SubmissionSummary, 'score' | 'maxScore' | 'percent'>) {
+  const isSmallScreen = useIsSmallScreen();
+  return (
+    <View style={isSmallScreen ? styles.stackedScore : layout.row}>
+      <Text variant="label" color="textSecondary">
+        {score}/{maxScore}
+      </Text>
+      <View style={styles.percent}>
+        <Badge label={`${percent}%`} tone={getPercentTone(percent)} />
+      </View>
+    </View>
+  );
 }
 
 export function SubmissionsTab({
@@ -109,4 +119,7 @@ export function SubmissionsTab({
   );
 }
 
-const styles = StyleSheet.create({ percent: { minWidth: 50 } });
+const styles = StyleSheet.create({
+  stackedScore: { alignItems: 'center', gap: 2 },
+  percent: { minWidth: 50 },
+});

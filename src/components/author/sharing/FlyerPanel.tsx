@@ -13,6 +13,7 @@ import { layout } from '@/constants/layout';
 import { useDevice } from '@/context/ServicesContext';
 import { useAuthor } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { buildFileName } from '@/utils/fileNames';
 import { buildFlyerPrintJob } from '@/utils/flyer/flyerHtml';
 import { type FlyerLayout, getDefaultPaperName, HANDOUT_COUNT } from '@/utils/flyer/flyerOptions';
@@ -27,6 +28,7 @@ export function FlyerPanel({ quiz }: { quiz: SharedQuiz }) {
   const device = useDevice();
   const { organization } = useAuthor();
   const { width } = useWindowDimensions();
+  const isSmallScreen = useIsSmallScreen();
   const [flyerLayout, setFlyerLayout] = useState<FlyerLayout>('poster');
   const [paperName, setPaperName] = useState(() => getDefaultPaperName(device.getRegionCode()));
   const flyer = { quiz, organization, layout: flyerLayout, paperName };
@@ -74,6 +76,7 @@ export function FlyerPanel({ quiz }: { quiz: SharedQuiz }) {
         />
         <Button
           label="Download flyer PDF"
+          icon={isSmallScreen ? undefined : 'download-outline'}
           isBusy={download.isPending}
           isDisabled={printing.isPending}
           onPress={download.run}

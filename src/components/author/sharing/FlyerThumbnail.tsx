@@ -6,7 +6,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { QrCode } from '@/components/common/QrCode';
 import { layout } from '@/constants/layout';
-import { buildFramedQrSvg } from '@/utils/flyer/flyerHtml';
+import { buildFactIconSvg, buildFramedQrSvg } from '@/utils/flyer/flyerHtml';
 import {
   calculateFontSizes,
   CONTENT_HEIGHT_FRACTION,
@@ -59,10 +59,11 @@ function Poster({ quiz, organization }: Flyer) {
         </PaperText>
       )}
       <View style={layout.row}>
-        {describeQuizSize(quiz).map((fact) => (
-          <PaperText key={fact} size={12} style={styles.fact}>
-            {fact}
-          </PaperText>
+        {describeQuizSize(quiz).map((fact, index) => (
+          <View key={fact} style={[layout.row, styles.fact]}>
+            <SvgXml xml={buildFactIconSvg(index)} width={13} height={13} />
+            <PaperText size={12}>{fact}</PaperText>
+          </View>
         ))}
       </View>
       <View style={styles.posterQr}>
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
   },
   organization: { flexShrink: 1, textAlign: 'right' },
   fact: {
+    gap: 5,
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderWidth: 1,
