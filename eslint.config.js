@@ -34,7 +34,10 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   // Playwright requires a fixture to destructure its first parameter, even if it uses no other fixture.
-  { files: ['e2e/**/*.ts'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['index.ts', 'src/**'], DEV_IMPORTS, PAGE_IMPORTS),
   restrictImports(['web/**/*.{ts,tsx}'], DEV_IMPORTS, APP_IMPORTS),
   restrictImports(['core/**/*.ts'], DEV_IMPORTS, APP_IMPORTS, PAGE_IMPORTS),

@@ -44,6 +44,7 @@ export class DevServer {
   private readonly http = create({ adapter: 'http', proxy: false, headers: { Connection: 'close' } });
   private process?: ChildProcess;
   private emailCount = 0;
+  private errorOutput = '';
 
   async start(env: Record<string, string> = {}): Promise<void> {
     const port = await findFreePort();
@@ -55,19 +56,24 @@ export class DevServer {
       {
         cwd: serverDirectory,
         env: { ...process.env, PUBLIC_URL: this.origin, AI_BASE_URL: '', ...env },
-        stdio: ['ignore', 'pipe', 'inherit'],
       },
     );
     this.process.stdout?.on('data', (output) => {
       for (const [, email, code] of String(output).matchAll(/Email to (\S+): (\d{6})/g))
         this.codesByEmail.set(email, code);
     });
-    await waitUntil(() => this.http.get('/health').catch(() => undefined));
+    this.process.stderr?.on('data', (output) => (this.errorOutput += output));
+    await waitUntil(() => {
+      if (this.process?.exitCode) throw new Error(`The server exited:\n${this.errorOutput}`);
+      return this.http.get('/health').catch(() => undefined);
+    });
   }
 
   async stop(): Promise<void> {
     if (this.process?.kill('SIGKILL')) await once(this.process, 'exit');
     rmSync(this.dataDirectory, { recursive: true });
+    if (this.errorOutput.includes('Traceback'))
+      throw new Error(`The server raised an exception:\n${this.errorOutput}`);
   }
 
   generateEmail(): string {
