@@ -38,6 +38,8 @@ module.exports = defineConfig([
     files: ['e2e/**/*.ts'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
+  // Preact's attribute names differ from React's. TypeScript checks them.
+  { files: ['web/**/*.tsx'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(['index.ts', 'src/**'], DEV_IMPORTS, PAGE_IMPORTS),
   restrictImports(['web/**/*.{ts,tsx}'], DEV_IMPORTS, APP_IMPORTS),
   restrictImports(['core/**/*.ts'], DEV_IMPORTS, APP_IMPORTS, PAGE_IMPORTS),

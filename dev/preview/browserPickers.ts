@@ -6,7 +6,7 @@ function chooseFiles(attributes: Partial<HTMLInputElement>): Promise<File[]> {
   const input = document.createElement('input');
   Object.assign(input, { type: 'file' }, attributes);
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? []));
     input.click();
   });
 }

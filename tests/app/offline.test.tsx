@@ -70,7 +70,7 @@ test('offline edits survive a restart and reach the server once', async () => {
 
 test('an edit that the server refuses stays marked until it is discarded', async () => {
   const foreignQuestion = await (await app.server.createAuthor()).createQuestion();
-  app.device.generateId = jest.fn(() => foreignQuestion.id);
+  app.device.generateId.mockReturnValue(foreignQuestion.id);
   await launchAndDisconnect();
   await saveNewQuestion();
 

@@ -22,7 +22,7 @@ export async function createFakeDevice(): Promise<FakeDevice> {
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     openDatabase: async () => database,
-    generateId: () => randomUUID(),
+    generateId: jest.fn(() => randomUUID()),
     getRegionCode: jest.fn(() => 'GB'),
     getTimeZone: () => 'Asia/Kolkata',
     openSettings: jest.fn(),

@@ -14,7 +14,7 @@ export function LiteralInput(props: ComponentProps<'input'>) {
       className="input"
       dir="auto"
       autoComplete="off"
-      spellCheck={false}
+      spellcheck={false}
     />
   );
 }
