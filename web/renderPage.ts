@@ -10,5 +10,7 @@ import './styles/present.css';
 import { render, type VNode } from 'preact';
 
 export function renderPage(view: VNode): void {
-  render(view, document.getElementById('root')!);
+  const root = document.getElementById('root')!;
+  root.replaceChildren();
+  render(view, root);
 }

@@ -15,11 +15,12 @@ from dev.console_mailer import ConsoleMailer
 from dev.demo_data import seed_demo_author
 from dev.fake_identity_provider import FakeIdentityProvider
 from dev.fake_job_runner import FakeJobRunner
+from migrations.config import create_alembic_config
 from quizfern.app import create_app
 from quizfern.context import Integrations
 from quizfern.integrations.ai_model import create_job_runner
 from quizfern.settings import DATA_DIRECTORY, Settings
-from quizfern.startup import check_page_build, create_alembic_config
+from quizfern.startup import check_page_build
 
 
 def find_lan_address() -> str:

@@ -108,7 +108,7 @@ class DemoSeeder:
         if question.accepted_answers:
             text_answer = question.accepted_answers[0] if is_correct else "not sure"
             return ResponseInput(question_id=question.id, text_answer=text_answer)
-        option_ids = [option["id"] for option in question.options if option["is_correct"] == is_correct]
+        option_ids = [option["id"] for option in question.options if option["isCorrect"] == is_correct]
         selected_ids = option_ids if is_correct else [self.random.choice(option_ids)]
         return ResponseInput(question_id=question.id, selected_option_ids=selected_ids)
 

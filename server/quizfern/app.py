@@ -22,6 +22,8 @@ from quizfern.pages.app_links import router as app_links_router
 from quizfern.pages.router import router as pages_router
 from quizfern.settings import Settings
 
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -29,8 +31,9 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Finish what the previous process left incomplete.
     purge_deleted_authors(context)
     fail_interrupted_jobs(context, created_until=context.get_time())
-    # Exclude the start-up objects from garbage collection, which otherwise slows large responses.
+    # By default, garbage collection takes a third of the time of a large response.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
     gc.unfreeze()
     context.database.close()
@@ -45,7 +48,7 @@ def create_app(settings: Settings, integrations: Integrations, clock: Clock = ge
     app.include_router(app_links_router)
 
     app.add_middleware(BodyLimitMiddleware, limits_by_path={"/api/generation-jobs": UPLOAD_BODY_LIMIT})
-    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(GZipMiddleware, compresslevel=2)
     app.add_middleware(SecurityHeadersMiddleware, is_https=settings.public_url.scheme == "https")
     app.add_middleware(AccessLogMiddleware)
     if settings.cors_origins:

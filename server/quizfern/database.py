@@ -1,15 +1,29 @@
 """Database engines and transactions. No other module distinguishes SQLite from PostgreSQL."""
 
 import sqlite3
+from collections.abc import Callable
 from contextlib import AbstractContextManager
 from pathlib import Path
+from typing import TypeVar, TypeVarTuple
 
+from anyio import CapacityLimiter, to_thread
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SQLITE_PRAGMAS = ("busy_timeout=10000", "journal_mode=WAL", "synchronous=FULL", "secure_delete=ON")
 SQLITE_READER_POOL_SIZE = 8
 POSTGRESQL_POOL_SIZE = 10
+ENGINE_OPTIONS = {
+    # Keeps answers and codes out of logged errors.
+    "hide_parameters": True,
+    # Several times faster than the json module.
+    "json_serializer": lambda value: to_json(value).decode(),
+    "json_deserializer": from_json,
+}
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
 
 
 class Database:
@@ -26,9 +40,11 @@ class Database:
             self.reader = create_sqlite_engine(
                 url, pool_size=SQLITE_READER_POOL_SIZE, begin_statement="BEGIN"
             )
+            self._writer_threads = CapacityLimiter(1)
         else:
             self.writer = create_postgresql_engine(url, isolation_level="READ COMMITTED")
             self.reader = create_postgresql_engine(url, isolation_level="REPEATABLE READ")
+            self._writer_threads = CapacityLimiter(POSTGRESQL_POOL_SIZE)
         self._read_sessions = sessionmaker(self.reader, expire_on_commit=False)
         self._write_sessions = sessionmaker(self.writer, expire_on_commit=False)
 
@@ -39,6 +55,13 @@ class Database:
     def begin_write(self) -> AbstractContextManager[Session]:
         """Open a session that commits on exit, or rolls back on an exception."""
         return self._write_sessions.begin()
+
+    async def queue_write(self, function: Callable[[*Arguments], Result], *arguments: *Arguments) -> Result:
+        """Run function, which opens a write transaction, on one of as many threads as there are writers.
+
+        In the endpoints' thread pool, a burst of writes would occupy every thread and block the readers.
+        """
+        return await to_thread.run_sync(function, *arguments, limiter=self._writer_threads)
 
     def close(self) -> None:
         self.reader.dispose()
@@ -60,7 +83,7 @@ def create_postgresql_engine(url: URL, isolation_level: str) -> Engine:
         pool_size=POSTGRESQL_POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
-        hide_parameters=True,
+        **ENGINE_OPTIONS,
     )
 
 
@@ -68,7 +91,7 @@ def create_sqlite_engine(url: URL, pool_size: int, begin_statement: str, foreign
     if not url.database:
         raise ValueError(f"DATABASE_URL must name a SQLite file, got {url}")
     Path(url.database).parent.mkdir(parents=True, exist_ok=True)
-    engine = create_engine(url, pool_size=pool_size, max_overflow=0, hide_parameters=True)
+    engine = create_engine(url, pool_size=pool_size, max_overflow=0, **ENGINE_OPTIONS)
 
     @event.listens_for(engine, "connect")
     def configure_connection(connection: sqlite3.Connection, _record: object) -> None:

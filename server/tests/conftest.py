@@ -11,12 +11,12 @@ from alembic import command
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
 
+from migrations.config import create_alembic_config
 from quizfern.app import create_app
 from quizfern.context import Integrations
 from quizfern.database import create_postgresql_engine
 from quizfern.integrations.ai_model import create_job_runner
 from quizfern.settings import Settings
-from quizfern.startup import create_alembic_config
 from tests.support.api import Participant, sign_in
 from tests.support.documents import build_items, build_reply
 from tests.support.fakes import FakeClock, FakeMailer

@@ -45,3 +45,9 @@
   text-align: center;
   text-transform: uppercase;
 }
+.placeholder {
+  display: grid;
+  gap: 8px;
+  padding-block: 96px;
+  color: var(--textMuted);
+}

@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Header
-from fastapi.concurrency import run_in_threadpool
 
 from quizfern.attempts import service, submissions
 from quizfern.attempts.schemas import (
@@ -30,7 +29,7 @@ def get_intro(
 
 
 @router.post("/attempts")
-def start_attempt(
+async def start_attempt(
     context: Context,
     client_address: ClientAddress,
     share_code: str,
@@ -39,7 +38,7 @@ def start_attempt(
 ) -> StartedAttempt:
     """Start an attempt. The same attemptId returns the same attempt, with the time that remains."""
     context.start_limiter.record_request(client_address, context.get_time())
-    return service.start_attempt(context, share_code, device_token, body)
+    return await context.database.queue_write(service.start_attempt, context, share_code, device_token, body)
 
 
 @router.post("/submissions")
@@ -49,7 +48,7 @@ async def create_submission(
     """Submit an attempt. Submitting again returns the stored result, even after the deadline."""
     # Read the clock before queuing for a thread, so that server load cannot make a submission late.
     received_at = context.get_time()
-    return await run_in_threadpool(
+    return await context.database.queue_write(
         submissions.accept_submission, context, share_code, device_token, body, received_at
     )
 

@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, StrictBool
+from pydantic.dataclasses import dataclass
 
 from quizfern.models.question import QuestionType
 from quizfern.models.quiz import QuizStatus
@@ -57,7 +58,9 @@ class AttemptTimer(Schema):
     remaining_ms: int | None
 
 
-class ResponseInput(Schema):
+# Not a model, which takes several times the memory: a burst holds thousands of these in its queue.
+@dataclass(config=Schema.model_config, slots=True)
+class ResponseInput:
     question_id: Id
     selected_option_ids: list[str] = Field(default_factory=list, max_length=MAX_OPTION_COUNT)
     text_answer: Annotated[str | None, validate_optional_text(MAX_SHORT_ANSWER_LENGTH)] = None

@@ -1,6 +1,7 @@
 """Writes and reads submissions and their responses."""
 
 from collections.abc import Sequence
+from dataclasses import asdict
 from datetime import datetime, timedelta
 
 from sqlalchemy import Connection, insert, select, update
@@ -69,7 +70,7 @@ def store_late_responses(
         update(Attempt)
         .filter_by(id=attempt_id, late_received_at=None)
         .values(
-            late_responses=[response.model_dump() for response in responses],
+            late_responses=[asdict(response) for response in responses],
             late_received_at=received_at,
             late_by_sec=int(lateness.total_seconds()),
         )

@@ -18,15 +18,14 @@ router = APIRouter(prefix="/questions", tags=["questions"])
 def list_questions(
     context: Context,
     author: CurrentAuthor,
-    response: Response,
     if_none_match: Annotated[str | None, Header()] = None,
-) -> QuestionList | Response:
+) -> Response:
     etag = f'W/"{author.id}.{author.bank_revision}"'
     if if_none_match == etag:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": etag})
-    response.headers["ETag"] = etag
-    with context.database.begin_read() as session:
-        return service.list_questions(session, author.id)
+    with context.database.reader.connect() as connection:
+        content = service.serialize_bank(connection, author.id)
+    return Response(content, headers={"ETag": etag}, media_type="application/json")
 
 
 @router.post("", status_code=HTTPStatus.CREATED)

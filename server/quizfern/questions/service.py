@@ -4,24 +4,28 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID, uuid5
 
-from sqlalchemy import delete, func, select, update
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import Connection, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from quizfern.errors import ConflictError, NotFoundError
 from quizfern.models import Author, Question, Quiz, QuizQuestion
 from quizfern.models.question import QuestionOrigin, StoredOption
 from quizfern.models.quiz import QuizStatus
-from quizfern.questions.schemas import MAX_BANK_SIZE, QuestionInput, QuestionList
+from quizfern.questions.schemas import MAX_BANK_SIZE, QuestionInput, QuestionResponse
 
 
-def list_questions(session: Session, author_id: str) -> QuestionList:
-    """Return the whole bank, newest first. It reads plain rows, because ORM objects cost more."""
-    rows = session.execute(
-        select(Question.__table__)
+def serialize_bank(connection: Connection, author_id: str) -> bytes:
+    """Return the whole bank as QuestionList JSON, newest first. Building models would double the time."""
+    field_names = list(QuestionResponse.model_fields)
+    rows = connection.execute(
+        select(*(Question.__table__.c[name] for name in field_names))
         .where(Question.author_id == author_id)
         .order_by(Question.created_at.desc(), Question.id)
-    )
-    return QuestionList.model_validate({"items": [row._asdict() for row in rows]})
+    ).all()
+    keys = [to_camel(name) for name in field_names]
+    return to_json({"items": [dict(zip(keys, row, strict=True)) for row in rows]})
 
 
 def get_questions(session: Session, author_id: str, question_ids: Sequence[str]) -> list[Question]:
@@ -88,7 +92,7 @@ def apply_input(question: Question, question_input: QuestionInput, now: datetime
     question.type = question_input.type
     question.stem = question_input.stem
     question.options = [
-        StoredOption(id=derive_option_id(question.id, index), text=option.text, is_correct=option.is_correct)
+        StoredOption(id=derive_option_id(question.id, index), text=option.text, isCorrect=option.is_correct)
         for index, option in enumerate(question_input.options)
     ]
     question.accepted_answers = question_input.accepted_answers

@@ -2,10 +2,12 @@
 
 import csv
 import io
+import json
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import tzinfo
+from functools import cache
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.orm import Session
 
 from quizfern.attempts.scoring import calculate_percent
@@ -33,6 +35,7 @@ SUBMISSION_HEADINGS = (
 )
 
 Cells = list[str | float]
+UNANSWERED_CELLS: Cells = ["", 0]
 
 
 def stream_report(database: Database, quiz_id: str, time_zone: tzinfo) -> Iterator[str]:
@@ -85,9 +88,7 @@ def build_rows(
     rows_by_attempt_id = {}
     for attempt, submission in records:
         cells = build_submission_cells(attempt, submission, device_numbers.get(attempt.id), time_zone)
-        for question in questions:
-            cells += answer_cells.get((submission.id, question.id), ("", 0))
-        rows_by_attempt_id[attempt.id] = cells
+        rows_by_attempt_id[attempt.id] = cells + answer_cells[submission.id]
     return [rows_by_attempt_id[attempt_id] for attempt_id in attempt_ids if attempt_id in rows_by_attempt_id]
 
 
@@ -110,22 +111,30 @@ def build_submission_cells(
 
 def load_answer_cells(
     session: Session, submission_ids: Sequence[int], questions: Sequence[QuestionSnapshot]
-) -> dict[tuple[int, str], tuple[str, int]]:
-    """Return (answer, points) by (submission id, question id)."""
-    questions_by_id = {question.id: question for question in questions}
+) -> dict[int, Cells]:
+    """Return each submission's cells by its id: an answer and its points for each of questions."""
+    indexes_by_question_id = {question.id: index for index, question in enumerate(questions)}
+
+    # Most responses repeat a few selections, so their JSON is read as text and parsed once.
+    @cache
+    def format_stored_answer(index: int, option_ids_json: str, text_answer: str | None) -> str:
+        return format_answer(questions[index], json.loads(option_ids_json), text_answer)
+
     rows = session.connection().execute(
         select(
             Response.submission_id,
             Response.question_id,
-            Response.selected_option_ids,
+            cast(Response.selected_option_ids, Text),
             Response.text_answer,
             Response.points_awarded,
         ).where(Response.submission_id.in_(submission_ids))
     )
-    return {
-        (submission_id, question_id): (format_answer(questions_by_id[question_id], option_ids, text), points)
-        for submission_id, question_id, option_ids, text, points in rows.all()
-    }
+    cells_by_id = {submission_id: UNANSWERED_CELLS * len(questions) for submission_id in submission_ids}
+    for submission_id, question_id, option_ids_json, text_answer, points in rows.all():
+        index = indexes_by_question_id[question_id]
+        cells_by_id[submission_id][2 * index] = format_stored_answer(index, option_ids_json, text_answer)
+        cells_by_id[submission_id][2 * index + 1] = points
+    return cells_by_id
 
 
 def format_answer(question: QuestionSnapshot, selected_option_ids: list[str], text_answer: str | None) -> str:

@@ -2,7 +2,8 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, select
 from sqlalchemy.orm import Session
 
 from quizfern.attempts import storage
@@ -15,6 +16,12 @@ from quizfern.quizzes.snapshots import load_snapshots
 from quizfern.results import schemas
 from quizfern.results.device_numbers import get_device_numbers
 from quizfern.results.schemas import SubmissionSort, UncountedStatus
+
+SUBMISSION_ORDERS: dict[SubmissionSort, tuple[SQLColumnExpression[object], ...]] = {
+    SubmissionSort.NEWEST: (Submission.submitted_at.desc(), Submission.id.desc()),
+    SubmissionSort.SCORE: RANK_ORDER,
+    SubmissionSort.NAME: (Attempt.sort_name, Attempt.started_at, Attempt.id),
+}
 
 
 def get_attempt(session: Session, quiz_id: str, attempt_id: str) -> Attempt:
@@ -40,18 +47,16 @@ def build_uncounted_condition(quiz_id: str, status: UncountedStatus) -> ColumnEl
 def list_submissions(
     session: Session, quiz_id: str, query: schemas.SubmissionQuery
 ) -> schemas.SubmissionPage:
-    statement = select(Attempt, Submission).join(Submission).offset(query.offset).limit(query.limit)
-    # Each case filters on the table that it sorts by, so that one index serves both.
-    match query.sort:
-        case SubmissionSort.NEWEST:
-            statement = statement.where(Submission.quiz_id == quiz_id)
-            statement = statement.order_by(Submission.submitted_at.desc(), Submission.id.desc())
-        case SubmissionSort.SCORE:
-            statement = statement.where(Submission.quiz_id == quiz_id).order_by(*RANK_ORDER)
-        case SubmissionSort.NAME:
-            statement = statement.where(Attempt.quiz_id == quiz_id)
-            statement = statement.order_by(Attempt.sort_name, Attempt.started_at, Attempt.id)
-    rows = session.execute(statement).all()
+    order = SUBMISSION_ORDERS[query.sort]
+    # The ids are paged first, from the table that is sorted, so that an index serves the skipped rows.
+    if query.sort is SubmissionSort.NAME:
+        ids = select(Submission.id).join(Attempt).where(Attempt.quiz_id == quiz_id)
+    else:
+        ids = select(Submission.id).where(Submission.quiz_id == quiz_id)
+    page_ids = session.scalars(ids.order_by(*order).offset(query.offset).limit(query.limit)).all()
+    rows = session.execute(
+        select(Attempt, Submission).join(Submission).where(Submission.id.in_(page_ids)).order_by(*order)
+    ).all()
     device_numbers = get_device_numbers(session, quiz_id, [attempt for attempt, _ in rows])
     items = [
         schemas.SubmissionSummary(
@@ -109,7 +114,7 @@ def get_attempt_detail(session: Session, attempt: Attempt) -> schemas.AttemptDet
 
 
 def score_late_responses(session: Session, attempt: Attempt) -> list[ScoredResponse]:
-    responses = [ResponseInput.model_validate(response) for response in attempt.late_responses or []]
+    responses = TypeAdapter(list[ResponseInput]).validate_python(attempt.late_responses)
     return score_responses(load_snapshots(session.connection(), attempt.quiz_id), responses)
 
 

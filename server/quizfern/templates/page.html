@@ -26,7 +26,10 @@
     <meta name="twitter:card" content="summary_large_image">
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      {# Shown while the script downloads. It also makes the browser load its fonts in that time. #}
+      <div class="column placeholder"><h1 dir="auto">{{ title }}</h1><p dir="auto">{{ description }}</p></div>
+    </div>
     <noscript>Turn on JavaScript to use Quizfern.</noscript>
     <script id="page-data" type="application/json">{{ page_data | tojson }}</script>
   </body>

@@ -81,3 +81,9 @@ def test_editing_a_question_keeps_its_published_snapshot(client, author, quiz):
     author.request("PUT", f"/questions/{quiz['questionIds'][0]}", json=edited_question)
 
     assert Participant(client, quiz).complete_attempt("Right")["score"] == 1
+
+
+def test_list_has_the_same_json_as_a_single_question(author):
+    question = author.create_question(build_question(tags=["plants"], explanation="Zoë says so."))
+
+    assert author.get_json("/questions") == {"items": [question]}

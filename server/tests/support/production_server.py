@@ -68,6 +68,9 @@ class ProductionServer:
         with socket.socket() as probe:
             return probe.connect_ex(("127.0.0.1", self.port)) == 0
 
+    def get_pid(self):
+        return self.process.pid
+
     def kill_process(self):
         if self.process:
             self.process.kill()
