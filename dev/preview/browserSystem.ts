@@ -32,6 +32,7 @@ export const browserDisplay: DisplayServices = {
     const wakeLock = await navigator.wakeLock.request().catch(() => null);
     return async () => wakeLock?.release();
   },
+  maximizeBrightness: async () => async () => undefined,
 };
 
 /** Produces the token that server/dev/fake_identity_provider.py accepts. */

@@ -3,14 +3,20 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/context/ServicesContext';
 
-/** Keeps the screen bright, awake and free to rotate while the caller is mounted and the app is active. */
+/** Keeps the screen bright, awake and free to rotate while the caller is mounted. */
 export function usePresentation(): void {
   const device = useDevice();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    if (!isAppActive) return undefined;
     const presentation = device.startPresentation();
     return () => void presentation.then((restoreDisplay) => restoreDisplay());
+  }, [device]);
+
+  // On iOS the brightness would otherwise stay at its maximum in other apps.
+  useEffect(() => {
+    if (!isAppActive) return undefined;
+    const brightness = device.maximizeBrightness();
+    return () => void brightness.then((restoreBrightness) => restoreBrightness());
   }, [device, isAppActive]);
 }

@@ -60,7 +60,12 @@ export function RootNavigator({ theme }: { theme: Theme }) {
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}
           <Stack.Screen name="Join" component={JoinScreen} />
-          <Stack.Screen name="TakeQuiz" component={TakeQuizScreen} />
+          {/* From iOS 26, a swipe anywhere on the screen would leave a running quiz. */}
+          <Stack.Screen
+            name="TakeQuiz"
+            component={TakeQuizScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </AuthorDataContext>

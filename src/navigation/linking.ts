@@ -1,6 +1,6 @@
 import { APP_SCHEME, findLinkedCode } from '@core/shareCode';
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import { getServerOrigin } from '@/services/api/client';
 
@@ -10,6 +10,8 @@ import type { StackParamList } from './routes';
 export function createLinking(homeRouteName: 'Home' | 'SignIn'): LinkingOptions<StackParamList> {
   return {
     prefixes: [`${APP_SCHEME}://`, createURL('/'), getServerOrigin()],
+    // The default gives up after 150 ms, which drops the link on a slow cold start.
+    getInitialURL: getLinkingURL,
     // A cold start builds this state, so that closing the quiz has a screen to return to.
     getStateFromPath(path) {
       const shareCode = findLinkedCode(`/${path}`);

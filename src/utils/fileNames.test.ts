@@ -1,7 +1,7 @@
 import { buildFileName } from './fileNames';
 
 test.each([
-  ['Fractions, week 3', 'Fractions, week 3 - poster.pdf'],
+  ['Fractions, week 3', 'Fractions week 3 - poster.pdf'],
   ['../<b>"3/4"</b>: 50%?', 'b 3 4 b 50 - poster.pdf'],
   ['光合作用 🌿 اختبار', '光合作用 اختبار - poster.pdf'],
   ['❤️', 'Quiz - poster.pdf'],

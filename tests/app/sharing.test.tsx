@@ -86,17 +86,20 @@ test('a failed save says why and can be retried', async () => {
   await expectText('QR image saved to your photos.');
 });
 
-test('leaving full screen restores the display', async () => {
-  const restoreDisplay = jest.fn();
-  app.device.startPresentation.mockResolvedValue(restoreDisplay);
-  await openShare();
-  await pressControl('Show full screen');
-  expect(restoreDisplay).not.toHaveBeenCalled();
+test.each(['startPresentation', 'maximizeBrightness'] as const)(
+  'leaving full screen undoes %s',
+  async (methodName) => {
+    const restoreDisplay = jest.fn();
+    app.device[methodName].mockResolvedValue(restoreDisplay);
+    await openShare();
+    await pressControl('Show full screen');
+    expect(restoreDisplay).not.toHaveBeenCalled();
 
-  await pressControl('Close');
+    await pressControl('Close');
 
-  await waitFor(() => expect(restoreDisplay).toHaveBeenCalledTimes(1));
-});
+    await waitFor(() => expect(restoreDisplay).toHaveBeenCalledTimes(1));
+  },
+);
 
 test('the live count follows the submissions', async () => {
   const quiz = await openShare();

@@ -1,12 +1,14 @@
 /** Acts on the rendered app by role and label, waiting for each control as a user would. */
 
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 type Name = string | RegExp;
 
 export function findControl(name: Name, role = 'button') {
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
   // A dialog comes last in the tree, and its button is the one that can be pressed.
-  return waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)!);
+  return waitFor(() => screen.getAllByRole(platformRole, { name, disabled: false }).at(-1)!);
 }
 
 export async function pressControl(name: Name, role?: string) {

@@ -40,6 +40,7 @@ export async function createFakeDevice(): Promise<FakeDevice> {
     printPage: jest.fn(async () => undefined),
     saveToPhotos: jest.fn(async () => 'saved'),
     startPresentation: jest.fn(async () => jest.fn()),
+    maximizeBrightness: jest.fn(async () => jest.fn()),
     pickPdf: jest.fn(),
     pickPhotos: jest.fn(),
     takePhoto: jest.fn(),

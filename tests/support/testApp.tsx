@@ -2,6 +2,7 @@ import timers from 'node:timers';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '@/App';
@@ -34,7 +35,7 @@ class TestApp {
 
   /** Starts the app, as if from a link if initialUrl is given. */
   launch(initialUrl: string | null = null) {
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
+    jest.mocked(getLinkingURL).mockReturnValue(initialUrl);
     render(<App device={this.device} />);
   }
 

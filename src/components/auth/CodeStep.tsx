@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { showSuccessToast } from '@/components/common/Toast';
 import { layout } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignInMutations } from '@/hooks/useSignIn';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -22,6 +23,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const [currentTime, setCurrentTime] = useState(sentTime);
   const resendDelayMs = RESEND_DELAY_MS - Math.max(0, currentTime - sentTime);
 
+  useAndroidBack(onChangeEmail);
   useEffect(() => {
     const timer = setInterval(() => setCurrentTime(Date.now()), 1000);
     return () => clearInterval(timer);

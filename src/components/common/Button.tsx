@@ -64,6 +64,7 @@ export function Button({
       <Text
         variant={isCompact ? 'label' : 'subheading'}
         color={content}
+        maxFontSizeMultiplier={isCompact ? 1.3 : 2}
         style={[layout.shrink, layout.centeredText]}
       >
         {label}

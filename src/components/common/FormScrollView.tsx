@@ -64,6 +64,7 @@ export function FormScrollView({ errorKey, header, children }: Props) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.grow}
       scrollEventThrottle={50}
+      onContentSizeChange={revealFocusedInput}
       onLayout={(event) => {
         viewportRef.current.height = event.nativeEvent.layout.height;
         void revealFocusedInput();

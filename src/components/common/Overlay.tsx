@@ -14,6 +14,8 @@ interface Props {
   /** A sheet sits at the bottom edge and has a close button. A dialog is centered. */
   variant: 'sheet' | 'dialog';
   title: string;
+  /** Focus a field here. On Android, autoFocus comes before the modal can show a keyboard. */
+  onShow?(): void;
   onClose(): void;
   children: ReactNode;
 }
@@ -22,7 +24,7 @@ interface Props {
  * A modal panel, shown for as long as it is mounted. iOS cannot present one modal while another is being
  * dismissed, so a flow with several steps changes the content of one Overlay.
  */
-export function Overlay({ variant, title, onClose, children }: Props) {
+export function Overlay({ variant, title, onShow, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -33,6 +35,7 @@ export function Overlay({ variant, title, onClose, children }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -19,8 +19,11 @@ export function ProgressBar({
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedFraction.get() * 100}%` }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >

@@ -6,11 +6,15 @@ import { layout } from '@/constants/layout';
 import { createThemedStyles } from '@/constants/theme';
 
 /** The root of every screen. It shrinks above the keyboard, which neither platform does by itself. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ hasFooter = true, children }: { hasFooter?: boolean; children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
-    // The keyboard covers the home indicator, so the padding that clears it is taken back.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layout.fill}>
+    // The keyboard covers the home indicator, so the footer's padding that clears it is taken back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={hasFooter ? -insets.bottom : 0}
+      style={layout.fill}
+    >
       {children}
     </KeyboardAvoidingView>
   );

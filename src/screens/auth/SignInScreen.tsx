@@ -19,7 +19,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { status } = useSessionState();
   const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
   return (
-    <Screen>
+    <Screen hasFooter={false}>
       <FormScrollView header={<SignInHeader />}>
         {status === 'expired' && (
           <Notice tone="info" message="Your session has ended. Sign in again to carry on where you were." />

@@ -60,7 +60,7 @@ export function QuestionBankScreen() {
       {questions?.length === 0 && <EmptyBank onOpen={(screenName) => navigation.navigate(screenName, {})} />}
       {hasQuestions && !selectedIds && (
         <View style={[layout.column, layout.wrappingRow, styles.actions]}>
-          <AddQuestionButtons isCompact onOpen={(screenName) => navigation.navigate(screenName, {})} />
+          <AddQuestionButtons isInRow onOpen={(screenName) => navigation.navigate(screenName, {})} />
         </View>
       )}
       {hasQuestions && (

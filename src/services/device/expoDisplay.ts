@@ -9,22 +9,19 @@ const KEEP_AWAKE_TAG = 'presentation';
 
 export const expoDisplay: DisplayServices = {
   async startPresentation() {
-    const previousBrightness = await Brightness.getBrightnessAsync();
-    // Each setting is independent: a tablet can refuse an orientation change and still brighten.
-    await Promise.allSettled([
-      Brightness.setBrightnessAsync(1),
-      activateKeepAwakeAsync(KEEP_AWAKE_TAG),
-      unlockAsync(),
-    ]);
+    // A tablet can refuse an orientation change and still stay awake.
+    await Promise.allSettled([activateKeepAwakeAsync(KEEP_AWAKE_TAG), unlockAsync()]);
     return async () => {
-      await Promise.allSettled([
-        // Android overrides the brightness of one window. iOS changes the device's own setting.
-        Platform.OS === 'android'
-          ? Brightness.restoreSystemBrightnessAsync()
-          : Brightness.setBrightnessAsync(previousBrightness),
-        deactivateKeepAwake(KEEP_AWAKE_TAG),
-        lockAsync(OrientationLock.PORTRAIT_UP),
-      ]);
+      await Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), lockAsync(OrientationLock.PORTRAIT_UP)]);
     };
+  },
+
+  async maximizeBrightness() {
+    const previousBrightness = await Brightness.getBrightnessAsync();
+    await Brightness.setBrightnessAsync(1);
+    // Android overrides the brightness of one window. iOS changes the device's own setting.
+    return Platform.OS === 'android'
+      ? Brightness.restoreSystemBrightnessAsync
+      : () => Brightness.setBrightnessAsync(previousBrightness);
   },
 };

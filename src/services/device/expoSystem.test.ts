@@ -4,7 +4,11 @@ import { getItemAsync } from 'expo-secure-store';
 import { expoSystem } from './expoSystem';
 
 jest.mock('expo-secure-store');
-jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => ({}) }));
+
+test('every session shares one database handle', async () => {
+  expect(await expoSystem.openDatabase()).toBe(await expoSystem.openDatabase());
+});
 
 test('an unreadable secure value counts as absent', async () => {
   jest.mocked(getItemAsync).mockRejectedValue(new Error('Could not decrypt the value'));

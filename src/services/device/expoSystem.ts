@@ -6,10 +6,13 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SystemServices } from './types';
+import type { SqlDatabase, SystemServices } from './types';
 
 // NetInfo would otherwise poll a Google address. The server can be on a LAN that has no internet access.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// Opened once: on Android, garbage-collecting any handle closes the connection that all of them share.
+let database: Promise<SqlDatabase> | undefined;
 
 export const expoSystem: SystemServices = {
   secureStorage: {
@@ -19,7 +22,7 @@ export const expoSystem: SystemServices = {
     removeItem: SecureStore.deleteItemAsync,
   },
   storage: AsyncStorage,
-  openDatabase: () => openDatabaseAsync('quizfern.db'),
+  openDatabase: () => (database ??= openDatabaseAsync('quizfern.db')),
   generateId: randomUUID,
   getRegionCode: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone,

@@ -62,9 +62,11 @@ export interface SharingServices {
   saveToPhotos(file: LocalFile): Promise<'saved' | 'denied'>;
 }
 
+/** Each method resolves with a function that undoes its change. */
 export interface DisplayServices {
-  /** Makes the screen bright, awake and free to rotate. Resolves with a function that restores it. */
+  /** Keeps the screen awake and lets it rotate. */
   startPresentation(): Promise<() => Promise<void>>;
+  maximizeBrightness(): Promise<() => Promise<void>>;
 }
 
 /** A picker resolves with an empty list when it is cancelled. Photos are upright JPEG files. */

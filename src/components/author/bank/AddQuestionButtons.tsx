@@ -8,25 +8,25 @@ interface Props {
   onOpen(screenName: 'QuestionEditor' | 'Generate'): void;
 }
 
-export function AddQuestionButtons({ onOpen, isCompact }: Props & { isCompact?: boolean }) {
+export function AddQuestionButtons({ onOpen, isInRow }: Props & { isInRow?: boolean }) {
   const isOnline = useIsOnline();
   return (
     <>
       <Button
         label="Add question"
         icon="add"
-        isCompact={isCompact}
+        isCompact={isInRow}
         onPress={() => onOpen('QuestionEditor')}
-        style={layout.grow}
+        style={isInRow && layout.grow}
       />
       <Button
         label="Generate with AI"
         icon="sparkles"
         variant="aiTonal"
-        isCompact={isCompact}
+        isCompact={isInRow}
         isDisabled={!isOnline}
         onPress={() => onOpen('Generate')}
-        style={layout.grow}
+        style={isInRow && layout.grow}
       />
     </>
   );

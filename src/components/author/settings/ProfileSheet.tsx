@@ -41,12 +41,11 @@ export function ProfileSheet({ author, focusedField, onClose }: Props) {
     autoCapitalize: 'words',
   } as const;
   return (
-    <Overlay variant="sheet" title="Your profile" onClose={onClose}>
+    <Overlay variant="sheet" title="Your profile" onShow={() => setFocus(focusedField)} onClose={onClose}>
       <TextField
         {...fieldProps}
         name="name"
         label="Name"
-        autoFocus={focusedField === 'name'}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('organization')}
@@ -55,7 +54,6 @@ export function ProfileSheet({ author, focusedField, onClose }: Props) {
         {...fieldProps}
         name="organization"
         label="Organization"
-        autoFocus={focusedField === 'organization'}
         enterKeyHint="done"
         onSubmitEditing={() => saving.run()}
       />
