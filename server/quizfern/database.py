@@ -2,7 +2,7 @@
 
 import sqlite3
 from collections.abc import Callable
-from contextlib import AbstractContextManager
+from contextlib import AbstractContextManager, closing
 from pathlib import Path
 from typing import TypeVar, TypeVarTuple
 
@@ -62,6 +62,12 @@ class Database:
         In the endpoints' thread pool, a burst of writes would occupy every thread and block the readers.
         """
         return await to_thread.run_sync(function, *arguments, limiter=self._writer_threads)
+
+    def truncate_log(self) -> None:
+        """Empty SQLite's write-ahead log, which still holds the content of deleted rows."""
+        if self.writer.dialect.name == "sqlite":
+            with closing(self.writer.raw_connection()) as connection:
+                connection.cursor().execute("PRAGMA wal_checkpoint(TRUNCATE)")
 
     def close(self) -> None:
         self.reader.dispose()

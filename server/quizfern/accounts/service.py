@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from quizfern.accounts.schemas import ProfileUpdate
-from quizfern.auth.dependencies import UnauthorizedError
+from quizfern.auth.dependencies import DeletedAccountError
 from quizfern.context import AppContext
 from quizfern.generation.uploads import delete_uploads
 from quizfern.models import Quiz
@@ -15,7 +15,7 @@ def lock_author(session: Session, author_id: str) -> Author:
     """Return the author, locked until the transaction ends, or raise a 401 if they were just deleted."""
     author = session.get(Author, author_id, with_for_update=True)
     if author is None or author.deletion_requested_at is not None:
-        raise UnauthorizedError
+        raise DeletedAccountError
     return author
 
 
@@ -52,3 +52,4 @@ def purge_deleted_authors(context: AppContext) -> None:
         delete_uploads(context.settings.upload_directory / author_id)
         with context.database.begin_write() as session:
             session.execute(delete(Author).filter_by(id=author_id))
+    context.database.truncate_log()

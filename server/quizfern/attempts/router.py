@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Header
+from fastapi import APIRouter, Header, Query
 
 from quizfern.attempts import service, submissions
 from quizfern.attempts.schemas import (
@@ -59,5 +59,10 @@ def get_timer(context: Context, share_code: str, device_token: DeviceToken, atte
 
 
 @router.get("/leaderboard")
-def get_leaderboard(context: Context, share_code: str, device_token: DeviceToken) -> Leaderboard:
-    return submissions.get_leaderboard(context, share_code, device_token)
+def get_leaderboard(
+    context: Context,
+    share_code: str,
+    device_token: DeviceToken,
+    attempt_id: Annotated[Id | None, Query(alias="attemptId")] = None,
+) -> Leaderboard:
+    return submissions.get_leaderboard(context, share_code, device_token, attempt_id)

@@ -101,6 +101,8 @@ class LeaderboardEntry(Schema):
 
 class Leaderboard(Schema):
     items: list[LeaderboardEntry]
+    rank: int | None = Field(description="The current rank of the participant who made attemptId.")
+    participant_count: int | None
 
 
 class PreviewAttemptInput(Schema):

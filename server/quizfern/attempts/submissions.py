@@ -3,7 +3,7 @@
 from datetime import datetime
 from http import HTTPStatus
 
-from sqlalchemy import Connection, bindparam, exists, select
+from sqlalchemy import Connection, bindparam, select
 
 from quizfern.attempts import ranking, storage
 from quizfern.attempts.deadlines import calculate_lateness
@@ -73,14 +73,26 @@ def build_result(
     )
 
 
-def get_leaderboard(context: AppContext, share_code: str, device_token: str) -> Leaderboard:
+def get_leaderboard(
+    context: AppContext, share_code: str, device_token: str, attempt_id: str | None
+) -> Leaderboard:
     with context.database.reader.connect() as connection:
         quiz = get_shared_quiz(connection, share_code)
         if not quiz.leaderboard_on:
             raise ApiError(HTTPStatus.FORBIDDEN, "leaderboard_off", "This quiz has no leaderboard.")
-        attempt_ids = list(get_device_attempts(connection, quiz.id, device_token))
-        if not connection.scalar(select(exists().where(Submission.attempt_id.in_(attempt_ids)))):
+        attempts_by_id = get_device_attempts(connection, quiz.id, device_token)
+        submitted_ids = connection.scalars(
+            select(Submission.attempt_id).where(Submission.attempt_id.in_(attempts_by_id))
+        ).all()
+        if not submitted_ids:
             raise ApiError(
                 HTTPStatus.FORBIDDEN, "not_submitted", "Submit your answers to see the leaderboard."
             )
-        return Leaderboard(items=ranking.list_leaderboard(connection, quiz.id))
+        rank = participant_count = None
+        if attempt_id and attempt_id in submitted_ids:
+            rank, participant_count = ranking.get_rank(connection, attempts_by_id[attempt_id].participant)
+        return Leaderboard(
+            items=ranking.list_leaderboard(connection, quiz.id),
+            rank=rank,
+            participant_count=participant_count,
+        )

@@ -19,6 +19,13 @@ class UnauthorizedError(ApiError):
         super().__init__(HTTPStatus.UNAUTHORIZED, "unauthorized", "Your session has ended. Sign in again.")
 
 
+class DeletedAccountError(ApiError):
+    """Its own code tells each of the author's devices to delete its copy of their data."""
+
+    def __init__(self) -> None:
+        super().__init__(HTTPStatus.UNAUTHORIZED, "account_deleted", "This account has been deleted.")
+
+
 def get_current_author(context: Context, credentials: Credentials) -> Author:
     if credentials is None:
         raise UnauthorizedError
@@ -28,7 +35,7 @@ def get_current_author(context: Context, credentials: Credentials) -> Author:
     with context.database.begin_read() as session:
         author = session.get(Author, author_id)
     if author is None or author.deletion_requested_at is not None:
-        raise UnauthorizedError
+        raise DeletedAccountError
     return author
 
 

@@ -61,6 +61,7 @@ class QuizSummary(Schema):
     submission_count: int
     original_quiz_id: str | None
     draft_copy_id: str | None
+    successor_quiz_id: str | None
 
 
 class QuizDetail(QuizSummary):

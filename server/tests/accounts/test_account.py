@@ -49,6 +49,14 @@ def test_deletion_removes_every_row_of_that_author_only(ai_author, mailer):
     assert dump_tables(ai_author.client) == expected_tables
 
 
+def test_deletion_leaves_no_participant_name_in_any_file(client, author, quiz, tmp_path):
+    Participant(client, quiz, "Unmistakable").complete_attempt("Right")
+
+    author.request("DELETE", "/me")
+
+    assert [path.name for path in tmp_path.glob("*.db*") if b"Unmistakable" in path.read_bytes()] == []
+
+
 def test_deletion_removes_the_uploads_of_that_author_only(author, tmp_path):
     for author_id in (author.id, "other-author"):
         (tmp_path / "uploads" / author_id / "job").mkdir(parents=True)
@@ -60,7 +68,7 @@ def test_deletion_removes_the_uploads_of_that_author_only(author, tmp_path):
 
 @pytest.mark.usefixtures("interrupted_deletion")
 def test_token_is_dead_before_the_purge(author):
-    assert read_error(author.request("GET", "/me")) == (401, "unauthorized")
+    assert read_error(author.request("GET", "/me")) == (401, "account_deleted")
 
 
 @pytest.mark.usefixtures("interrupted_deletion")

@@ -84,7 +84,9 @@ def test_leaderboard_has_only_ranks_names_and_scores(author, submit_after):
     participant = submit_after(author.publish_quiz(leaderboardOn=True), "Mateo", 5, "Right")
 
     assert participant.get_json(f"{participant.quiz_path}/leaderboard") == {
-        "items": [{"rank": 1, "participantName": "Mateo", "score": 1}]
+        "items": [{"rank": 1, "participantName": "Mateo", "score": 1}],
+        "rank": None,
+        "participantCount": None,
     }
 
 

@@ -52,3 +52,15 @@ def test_participant_below_the_top_50_gets_their_true_rank(author, submit_after)
 
     assert read_json(submit_after(quiz, "Last", 5, "Wrong").response)["rank"] == 53
     assert len(list_ranked_names(author, quiz)) == 50
+
+
+def test_leaderboard_reports_the_current_rank_of_an_attempt(author, submit_after):
+    quiz = author.publish_quiz(leaderboardOn=True)
+    participant = submit_after(quiz, "Ana", 5, "Wrong")
+    submit_after(quiz, "Ben", 5, "Right")
+
+    leaderboard = participant.get_json(
+        f"{participant.quiz_path}/leaderboard", attemptId=participant.attempt_id
+    )
+
+    assert (leaderboard["rank"], leaderboard["participantCount"]) == (2, 2)
