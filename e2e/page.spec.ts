@@ -90,6 +90,32 @@ test('a second scan in a new tab shares its answers with the first tab', async (
   await pageUser.expectText('100%');
 });
 
+test('Done clears the result from every tab', async ({ context, pageUser, author, server }) => {
+  const quiz = await author.publishQuiz();
+  await pageUser.startQuiz(quiz.shareCode);
+  await pageUser.submitQuiz();
+  await pageUser.expectText('0/1');
+  const secondTab = new BrowserUser(await context.newPage(), server.origin);
+  await secondTab.openPath(`/q/${quiz.shareCode}`);
+
+  await secondTab.pressControl('Done');
+
+  await pageUser.expectText('Your name');
+});
+
+test('the code page delivers unsent answers', async ({ page, pageUser, author }) => {
+  const quiz = await author.publishQuiz();
+  await pageUser.startQuiz(quiz.shareCode);
+  await page.route('**/submissions', (route) => route.abort());
+  await pageUser.submitQuiz();
+  await pageUser.expectText('Saved, will send when online');
+
+  await pageUser.openPath('/');
+  await page.unrouteAll();
+
+  await expect.poll(() => author.listScores(quiz)).toEqual([['Mateo', 0]]);
+});
+
 test('the link of a replaced quiz leads to the new version', async ({ page, pageUser, author }) => {
   const quiz = await author.publishQuiz();
   await author.replaceQuiz(quiz, 'Plants, corrected');

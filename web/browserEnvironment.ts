@@ -4,6 +4,7 @@ import { createResponseError, NetworkError } from '@core/api/errors';
 import { AttemptManager } from '@core/attempt/AttemptManager';
 import { createClock } from '@core/attempt/deadline';
 import { createParticipantApi, type JsonRequest } from '@core/attempt/participantApi';
+import { isUnsent } from '@core/attempt/savedAttempt';
 import type { StatusNavigation } from '@core/attempt/statusContent';
 import type { KeyValueStorage } from '@core/storage';
 
@@ -56,6 +57,9 @@ export function startAttemptManager(): AttemptManager {
   addEventListener('online', () => manager.resumeAttempts());
   // Fired when another tab changes an attempt.
   addEventListener('storage', () => manager.store.loadAttempts());
+  addEventListener('beforeunload', (event) => {
+    if (manager.store.listAttempts().some(isUnsent)) event.preventDefault();
+  });
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) void manager.resumeAttempts();
   });

@@ -114,6 +114,33 @@ test('answers that the server rejects as late are kept', async () => {
   expect(getAttempt()).toMatchObject({ status: 'late', answers: { question: { textAnswer: 'stomata' } } });
 });
 
+test('late answers that the author has counted get their result on resume', async () => {
+  api.sendSubmission.mockRejectedValueOnce(createApiError(409, 'submission_late'));
+  await manager.finishAttempt(await startAnswering(60_000));
+
+  await manager.resumeAttempts();
+
+  expect(getAttempt().status).toBe('scored');
+});
+
+test('an attempt that the author has deleted is not resumed', async () => {
+  await startAnswering(null);
+  api.getTimer.mockRejectedValue(createApiError(404, 'attempt_not_found'));
+
+  await manager.resumeAttempts();
+
+  expect(getAttempt().status).toBe('refused');
+});
+
+test('an attempt survives in memory when the storage is cleared', async () => {
+  await startAnswering(null);
+  await storage.removeItem((await storage.getAllKeys())[0]);
+
+  await manager.resumeAttempts();
+
+  expect(getAttempt().status).toBe('answering');
+});
+
 describe('without a connection', () => {
   let sendTimes: number[];
 

@@ -1,4 +1,4 @@
-import { getErrorCode, isRetryable } from '../api/errors';
+import { ApiError, getErrorCode, isRetryable } from '../api/errors';
 import type { QuizIntro } from '../api/generated';
 import type { KeyValueStorage } from '../storage';
 import { buildResponses } from './answers';
@@ -85,9 +85,7 @@ export class AttemptManager {
     if (!attempt || !isUnsent(attempt)) return;
     this.cancelTimer(attemptId);
     try {
-      const submission = { attemptId, responses: buildResponses(attempt.answers) };
-      const result = await this.environment.api.sendSubmission(attempt.intro.shareCode, submission);
-      await this.store.updateAttempt(attemptId, { status: 'scored', result, questions: [], answers: {} });
+      await this.deliverAnswers(attempt);
     } catch (error) {
       await this.handleSendError(attemptId, error);
     }
@@ -97,6 +95,12 @@ export class AttemptManager {
   pauseAttempts(): void {
     this.isPaused = true;
     this.timerCancelersById.forEach((cancelTimer) => cancelTimer());
+  }
+
+  private async deliverAnswers({ id, intro, answers }: SavedAttempt): Promise<void> {
+    const submission = { attemptId: id, responses: buildResponses(answers) };
+    const result = await this.environment.api.sendSubmission(intro.shareCode, submission);
+    await this.store.updateAttempt(id, { status: 'scored', result, questions: [], answers: {} });
   }
 
   private async handleSendError(attemptId: string, error: unknown): Promise<void> {
@@ -128,19 +132,29 @@ export class AttemptManager {
 
   private async resumeAttempt(attempt: SavedAttempt): Promise<void> {
     if (attempt.status === 'answering') {
-      await this.synchronizeDeadline(attempt);
+      await this.synchronizeAttempt(attempt);
       this.scheduleAutoSubmit(attempt.id);
     } else if (isUnsent(attempt)) {
       // It may only seem too late because the device's clock was changed.
-      if (this.isPastGracePeriod(attempt)) await this.synchronizeDeadline(attempt);
+      if (this.isPastGracePeriod(attempt)) await this.synchronizeAttempt(attempt);
       await this.retrySubmission(attempt.id);
+    } else if (attempt.status === 'late') {
+      // If the author has counted the answers since, sending them again returns their result.
+      await this.deliverAnswers(attempt).catch(() => undefined);
     }
   }
 
-  private async synchronizeDeadline({ id, intro, deadline }: SavedAttempt): Promise<void> {
-    if (!deadline) return;
+  private async synchronizeAttempt({ id, intro, deadline }: SavedAttempt): Promise<void> {
     const { api, clock } = this.environment;
-    const { remainingMs } = await api.getTimer(intro.shareCode, id).catch(() => ({ remainingMs: null }));
+    let remainingMs: number | null = null;
+    try {
+      ({ remainingMs } = await api.getTimer(intro.shareCode, id));
+    } catch (error) {
+      // The author has deleted the attempt or the quiz.
+      if (error instanceof ApiError && error.status === 404)
+        await this.store.updateAttempt(id, { status: 'refused' });
+    }
+    if (!deadline) return;
     await this.store.loadAttempts();
     // The server reports 0 for any time after the deadline, so how long after it is an estimate too.
     await this.store.updateAttempt(id, {

@@ -134,8 +134,13 @@ export class QuizFlow extends Observable {
     return () => cancelTick();
   };
 
-  async fetchLeaderboard(): Promise<LeaderboardEntry[]> {
-    return (await this.manager.environment.api.getLeaderboard(this.shareCode)).items;
+  /** Also updates the rank in the attempt's result, which later submissions may have changed. */
+  async fetchLeaderboard(attemptId: string): Promise<LeaderboardEntry[]> {
+    const { environment, store } = this.manager;
+    const { items, rank, participantCount } = await environment.api.getLeaderboard(this.shareCode, attemptId);
+    const result = store.getAttempt(attemptId)?.result;
+    if (result) await store.updateAttempt(attemptId, { result: { ...result, rank, participantCount } });
+    return items;
   }
 
   private async refreshIntro(): Promise<void> {

@@ -18,7 +18,7 @@ export interface ParticipantApi {
   startAttempt(shareCode: string, input: AttemptInput): Promise<StartedAttempt>;
   getTimer(shareCode: string, attemptId: string): Promise<AttemptTimer>;
   sendSubmission(shareCode: string, input: SubmissionInput): Promise<SubmissionResult>;
-  getLeaderboard(shareCode: string): Promise<Leaderboard>;
+  getLeaderboard(shareCode: string, attemptId: string): Promise<Leaderboard>;
 }
 
 export interface JsonRequest {
@@ -61,6 +61,6 @@ export function createParticipantApi(
     startAttempt: (shareCode, input) => callApi(shareCode, '/attempts', input),
     getTimer: (shareCode, attemptId) => callApi(shareCode, `/attempts/${attemptId}`),
     sendSubmission: (shareCode, input) => callApi(shareCode, '/submissions', input),
-    getLeaderboard: (shareCode) => callApi(shareCode, '/leaderboard'),
+    getLeaderboard: (shareCode, attemptId) => callApi(shareCode, `/leaderboard?attemptId=${attemptId}`),
   };
 }

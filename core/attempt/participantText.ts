@@ -7,6 +7,7 @@ import type { SavedAttempt } from './savedAttempt';
 
 export const LAST_MINUTE_WARNING = 'Under a minute left. Your answers are sent at zero.';
 
+export const UNSENT_WARNING = 'Earlier answers on this device are waiting to be sent. Keep this screen open.';
 export const SCORE_ONLY_MESSAGE = 'The quiz author has your answers. You can close this now.';
 
 export const JOIN_TEXTS = {
@@ -77,9 +78,10 @@ function countAnswered({ questions, answers }: SavedAttempt): number {
   return questions.filter((question) => isAnswered(answers[question.id])).length;
 }
 
-export function describeProgress(attempt: SavedAttempt): string {
+export function describeProgress(attempt: SavedAttempt, intro: QuizIntro): string {
   const progress = `You have answered ${countAnswered(attempt)} of ${formatCount(attempt.questions.length, 'question')}.`;
-  return attempt.deadline ? `${progress} The timer is still running.` : progress;
+  if (attempt.deadline) return `${progress} The timer is still running.`;
+  return intro.status === 'closed' ? `${progress} The quiz has closed, so submit now.` : progress;
 }
 
 export function describeUnanswered(attempt: SavedAttempt): string {

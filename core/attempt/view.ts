@@ -1,7 +1,7 @@
 /** Decides which screen a participant sees. */
 
 import type { QuizIntro, SubmissionResult } from '../api/generated';
-import { isResumable, type SavedAttempt } from './savedAttempt';
+import { isUnsent, type SavedAttempt } from './savedAttempt';
 
 export interface FlowState {
   intro: QuizIntro | null;
@@ -36,6 +36,7 @@ export interface IntroView extends Pick<
   currentAttempt: SavedAttempt | undefined;
   /** The unfinished attempts of people who handed the device on. */
   otherAttempts: SavedAttempt[];
+  hasUnsentAttempt: boolean;
 }
 
 export interface StatusView extends Pick<FlowState, 'requestError' | 'isRequestPending'> {
@@ -87,7 +88,7 @@ export function selectView(
     return { type: 'result', attempt: currentAttempt, result: currentAttempt.result };
 
   const otherAttempts = attempts.filter(
-    (attempt) => attempt !== currentAttempt && isResumable(attempt) && !isBeingStarted(state, attempt),
+    (attempt) => attempt !== currentAttempt && canBeContinued(state, attempt),
   );
   const status = selectStatus(state, currentAttempt);
   if (status) {
@@ -102,12 +103,21 @@ export function selectView(
   if (currentAttempt?.id === state.enteredAttemptId) return { type: 'question', attempt: currentAttempt };
 
   const intro = state.intro ?? currentAttempt?.intro;
-  return intro ? { ...state, type: 'intro', intro, currentAttempt, otherAttempts } : { type: 'loading' };
+  return intro
+    ? {
+        ...state,
+        type: 'intro',
+        intro,
+        currentAttempt,
+        otherAttempts,
+        hasUnsentAttempt: attempts.some(isUnsent),
+      }
+    : { type: 'loading' };
 }
 
-function isBeingStarted(state: FlowState, attempt: SavedAttempt): boolean {
-  return (
-    attempt.participantName === state.participantName &&
-    (state.isRequestPending || attempt.status === 'starting')
-  );
+function canBeContinued(state: FlowState, attempt: SavedAttempt): boolean {
+  const isInNameField = attempt.participantName === state.participantName;
+  // An unconfirmed start has no answers. It matters only if the server may have counted it toward a limit.
+  if (attempt.status === 'starting') return !isInNameField && attempt.intro.maxAttempts !== null;
+  return attempt.status === 'answering' && !(isInNameField && state.isRequestPending);
 }

@@ -45,7 +45,7 @@ async function visitAnsweringStates({ participant, author, sample, onState }: Sc
   await onState('confirmation', 'Submit your answers?');
   await participant.pressControl('Submit');
   await onState('result', 'time taken');
-  await page.route('**/leaderboard', (route) => route.abort(), { times: 1 });
+  await page.route('**/leaderboard?*', (route) => route.abort(), { times: 1 });
   await participant.getText('Leaderboard').click();
   await onState('leaderboard-failed', /Could not reach/);
   await participant.pressControl('Retry');
@@ -102,8 +102,21 @@ async function visitUnavailableStates({ participant, author, sample, onState }: 
   await onState('not-found', 'Quiz not found.');
 }
 
+async function visitSharedDeviceStates({ participant, author, sample, onState }: Scenario) {
+  const { page } = participant;
+  await participant.startQuiz((await author.publishQuiz(sample.quiz)).shareCode, sample.participantName);
+  await page.reload();
+  await participant.pressControl("I'm someone else");
+  await participant.startAttempt('Noor');
+  await page.route('**/submissions', (route) => route.abort());
+  await participant.submitQuiz();
+  await participant.pressControl('Start for the next person');
+  await onState('shared-device', /^Earlier answers on this device/);
+}
+
 export const PARTICIPANT_SCENARIOS = {
   answering: visitAnsweringStates,
   sending: visitSendingStates,
+  'shared device': visitSharedDeviceStates,
   unavailable: visitUnavailableStates,
 };

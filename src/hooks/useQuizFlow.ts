@@ -46,5 +46,5 @@ export function useFlowView(flow: QuizFlow): FlowView {
 }
 
 export function useLeaderboard(flow: QuizFlow, attemptId: string): Loadable<LeaderboardEntry[]> {
-  return useQuery({ queryKey: ['leaderboard', attemptId], queryFn: () => flow.fetchLeaderboard() });
+  return useQuery({ queryKey: ['leaderboard', attemptId], queryFn: () => flow.fetchLeaderboard(attemptId) });
 }

@@ -6,13 +6,21 @@ import { useCallback, useEffect, useState } from 'preact/hooks';
 
 import { ErrorText } from './ErrorText';
 
-export function LeaderboardList({ flow, result }: { flow: QuizFlow; result: SubmissionResult }) {
+export function LeaderboardList({
+  flow,
+  attemptId,
+  result,
+}: {
+  flow: QuizFlow;
+  attemptId: string;
+  result: SubmissionResult;
+}) {
   const [entries, setEntries] = useState<LeaderboardEntry[] | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const loadEntries = useCallback(() => {
-    flow.fetchLeaderboard().then(setEntries, (error) => setErrorMessage(getErrorMessage(error)));
-  }, [flow]);
+    flow.fetchLeaderboard(attemptId).then(setEntries, (error) => setErrorMessage(getErrorMessage(error)));
+  }, [flow, attemptId]);
   useEffect(loadEntries, [loadEntries]);
 
   if (entries) {

@@ -1,4 +1,10 @@
-import { describeProgress, getNameHint, getStartHint, listIntroFigures } from '@core/attempt/participantText';
+import {
+  describeProgress,
+  getNameHint,
+  getStartHint,
+  listIntroFigures,
+  UNSENT_WARNING,
+} from '@core/attempt/participantText';
 import type { QuizFlow } from '@core/attempt/QuizFlow';
 import type { IntroView } from '@core/attempt/view';
 
@@ -30,9 +36,10 @@ export function IntroPage({ flow, view }: Props) {
       </Gradient>
       <div className="column content">
         <FigureCard figures={listIntroFigures(intro)} />
+        {view.hasUnsentAttempt && <p className="notice tone-warning">{UNSENT_WARNING}</p>}
         {currentAttempt ? (
           <>
-            <p className="notice tone-info">{describeProgress(currentAttempt)}</p>
+            <p className="notice tone-info">{describeProgress(currentAttempt, intro)}</p>
             <button className="button primary" onClick={() => flow.continueAttempt(currentAttempt)}>
               Continue as {currentAttempt.participantName}
             </button>

@@ -58,7 +58,9 @@ export function ResultPage({ flow, view: { attempt, result } }: { flow: QuizFlow
             </div>
           )}
           {selectedSection === 'Answers' && <ResponseList responses={result.scoredResponses ?? []} />}
-          {selectedSection === 'Leaderboard' && <LeaderboardList flow={flow} result={result} />}
+          {selectedSection === 'Leaderboard' && (
+            <LeaderboardList flow={flow} attemptId={attempt.id} result={result} />
+          )}
           {sections.length === 0 && (
             <p className="notice tone-primary">
               <Icon name="checkmark-done" />

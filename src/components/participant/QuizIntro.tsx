@@ -1,4 +1,10 @@
-import { describeProgress, getNameHint, getStartHint, listIntroFigures } from '@core/attempt/participantText';
+import {
+  describeProgress,
+  getNameHint,
+  getStartHint,
+  listIntroFigures,
+  UNSENT_WARNING,
+} from '@core/attempt/participantText';
 import type { QuizFlow } from '@core/attempt/QuizFlow';
 import type { IntroView } from '@core/attempt/view';
 import { StyleSheet, View } from 'react-native';
@@ -48,9 +54,12 @@ export function QuizIntro({ flow, view, notice, onClose }: Props & { notice?: st
     <>
       <FormScrollView header={header} errorKey={view.nameError ?? view.requestError}>
         <FigureCard figures={listIntroFigures(intro)} />
+        {view.hasUnsentAttempt && (
+          <Notice tone="warning" icon="cloud-offline-outline" message={UNSENT_WARNING} />
+        )}
         {notice && <Notice tone="info" icon="eye-outline" message={notice} />}
         {currentAttempt ? (
-          <Notice tone="info" message={describeProgress(currentAttempt)} />
+          <Notice tone="info" message={describeProgress(currentAttempt, intro)} />
         ) : (
           <NameForm flow={flow} view={view} />
         )}

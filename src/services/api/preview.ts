@@ -49,6 +49,8 @@ export function createPreviewApi(
     getTimer: async () => ({ remainingMs: getRemainingMs() }),
     getLeaderboard: async () => ({
       items: [{ rank: 1, participantName: attempt.participantName, score: attempt.score }],
+      rank: 1,
+      participantCount: 1,
     }),
 
     async startAttempt(_shareCode, { attemptId, participantName }) {
