@@ -77,3 +77,24 @@ test('saving scrolls the first error into view', async ({ page, appUser, signIn 
 
   await expect(appUser.getText('This cannot be blank.')).toBeInViewport();
 });
+
+test('after a failed publish, the saved draft does not return as a new quiz', async ({
+  page,
+  appUser,
+  signIn,
+  author,
+}) => {
+  await author.createQuestion();
+  await signIn();
+  await appUser.pressControl('Create');
+  await appUser.fillField('Title', 'Monday');
+  await page.route('**/publish', (route) => route.abort());
+  for (const label of ['Add from bank', 'Select all visible', 'Add 1 question', 'Publish'])
+    await appUser.pressControl(label);
+  await appUser.expectText(/^Could not reach/);
+
+  await page.reload();
+  await appUser.pressControl('New quiz');
+
+  await expect(appUser.getControl('Title', 'textbox')).toBeEmpty();
+});

@@ -13,6 +13,8 @@ export const browserSystem: SystemServices = {
   secureStorage: AsyncStorage,
   storage: AsyncStorage,
   openDatabase: () => openDatabaseAsync('quizfern.db'),
+  // The preview's files are in memory.
+  deleteCachedFiles: () => undefined,
   generateId: () => crypto.randomUUID(),
   getRegionCode: () => new Intl.Locale(navigator.language).region ?? null,
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

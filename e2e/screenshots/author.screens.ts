@@ -95,6 +95,19 @@ for (const [sampleName, sample] of Object.entries(SAMPLES)) {
       await captureState('builder-unsaved', 'Discard your changes?');
     });
 
+    test('editing a quiz that is in use', async ({ appUser, author }) => {
+      await author.startAttempt(quiz, 'Noor');
+      await appUser.page.reload();
+      await appUser.page.waitForLoadState('networkidle');
+      for (const label of [/^More actions/, 'Edit', 'Edit a copy', /^1\. /])
+        await appUser.pressControl(label);
+      await appUser.fillField('Question', 'Which gas do leaves take in?');
+      await appUser.pressControl('Save');
+      await captureState('builder-in-use', /^Your question edits are in your bank/);
+      await appUser.pressControl('Publish');
+      await captureState('builder-publish-copy', 'Close the original?');
+    });
+
     test('sharing', async ({ page, browser, appUser, author }) => {
       await appUser.pressControl(/^Share /);
       await captureState('share', /0 started/);

@@ -16,6 +16,9 @@ test('AI generation', async ({ page, appUser, signIn }) => {
   await appUser.fillField('Number of questions', '10');
   await captureState('generate', '20 of 20 left today');
 
+  await appUser.pressControl('Language, English');
+  await captureState('generate-language', 'Spanish');
+  await appUser.pressControl('Dismiss');
   await appUser.pressControl('PDF', 'tab');
   await captureState('generate-pdf', 'Choose a PDF');
   await appUser.chooseFile('Choose a PDF', {
@@ -47,4 +50,6 @@ test('AI generation', async ({ page, appUser, signIn }) => {
   await page.unrouteAll();
   await page.getByRole('tab', { name: 'Discard' }).first().click();
   await captureState('generate-review', 'Generated 7 of 10.');
+  await appUser.pressControl(/^Edit /);
+  await captureState('generate-card-editor', 'Edit question');
 });

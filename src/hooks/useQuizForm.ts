@@ -15,6 +15,8 @@ export interface QuizFormHandle {
   isRestored: boolean;
   setQuestionIds(questionIds: string[]): void;
   revertChanges(): void;
+  /** Makes the form the unchanged form of quizId, which its values have been saved to. */
+  markSaved(quizId: string): Promise<void>;
   /** Removes the unsaved form from the device. */
   deleteStoredForm(): Promise<void>;
 }
@@ -26,10 +28,13 @@ export function useQuizForm(
 ): QuizFormHandle {
   const { generateId } = useDevice();
   const { cache } = useAuthorData();
-  const documentKey = `quizForm:${quiz?.id ?? 'new'}` as const;
-  const [savedValues] = useState(() => createQuizFormValues(quiz?.id ?? generateId(), quiz));
+  const [savedQuizId, setSavedQuizId] = useState(quiz?.id);
+  const documentKey = `quizForm:${savedQuizId ?? 'new'}` as const;
+  const [savedValues, setSavedValues] = useState(() => createQuizFormValues(quiz?.id ?? generateId(), quiz));
   const [storedValues, setStoredValues] = useState(() => cache.getDocument(documentKey));
-  const form = useForm({ resolver: zodResolver(quizFormSchema), defaultValues: storedValues ?? savedValues });
+  // The stored id is not reused: a save whose response was lost may have given it to a live quiz.
+  const defaultValues = { ...(storedValues ?? savedValues), id: savedValues.id };
+  const form = useForm({ resolver: zodResolver(quizFormSchema), defaultValues });
   const { control, getValues, setValue, reset } = form;
   const values = useWatch({ control }) as QuizFormValues;
   const hasChanges = JSON.stringify(values) !== JSON.stringify(savedValues);
@@ -54,6 +59,12 @@ export function useQuizForm(
     revertChanges() {
       setStoredValues(undefined);
       reset(savedValues);
+    },
+    async markSaved(quizId) {
+      setValue('id', quizId);
+      setSavedQuizId(quizId);
+      setSavedValues({ ...values, id: quizId });
+      await cache.deleteDocument(documentKey);
     },
     deleteStoredForm: () => cache.deleteDocument(documentKey),
   };

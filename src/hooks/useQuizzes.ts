@@ -75,6 +75,13 @@ export function useQuizMutations(): QuizMutations {
           message: 'Fix or remove the question marked “Not saved” first.',
         });
       }
+      const bankIds = new Set(cache.getDocument('bank')?.questions.map(({ id }) => id));
+      if (!values.questionIds.every((id) => bankIds.has(id))) {
+        throw new ApiError(404, {
+          code: 'question_not_found',
+          message: 'Remove the question marked “No longer in your bank” first.',
+        });
+      }
       return cacheQuiz(await (isNew ? quizzesApi.postQuiz(values) : quizzesApi.putQuiz(values.id, values)));
     },
     async duplicateQuiz(quizId, copyId) {

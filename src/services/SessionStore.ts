@@ -52,11 +52,12 @@ export class SessionStore extends Observable {
     this.setState({ status: 'signedIn', accessToken, data });
   }
 
-  /** Signs out, and deletes the author's cache and unsent edits from the device. */
+  /** Signs out, and deletes the author's cache, unsent edits and files from the device. */
   async signOut(): Promise<void> {
     const data = await this.endSession('signedOut');
     await data?.cache.deleteAllDocuments();
     await data?.editQueue.discardAllEdits();
+    this.device.deleteCachedFiles();
   }
 
   /** Ends the session if its token has expired. Call it only when online, where signing in is possible. */
@@ -85,7 +86,11 @@ export class SessionStore extends Observable {
     this.state = state;
     setCredentials(
       state.status === 'signedIn'
-        ? { accessToken: state.accessToken, onRefused: () => this.endSession('expired') }
+        ? {
+            accessToken: state.accessToken,
+            onRefused: () => this.endSession('expired'),
+            onAccountDeleted: () => this.signOut(),
+          }
         : null,
     );
     this.notifyListeners();

@@ -9,7 +9,7 @@ import { createRequiredText, createTypedInteger } from './fieldSchemas';
 
 export const MEGABYTE = 1024 * 1024;
 export const CARD_COUNT_RANGE = { min: 1, max: 30 };
-export const MAX_PROMPT_LENGTH = 20_000;
+const MAX_PROMPT_LENGTH = 20_000;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PDF_MEGABYTES = 20;
 

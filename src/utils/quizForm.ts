@@ -10,6 +10,8 @@ export const TIME_LIMIT_RANGE = { min: 1, max: 240 };
 export const ATTEMPT_LIMITS = [1, 2, 3, 4, 5];
 const MAX_QUESTION_COUNT = 200;
 
+export const UNPUBLISHED_EDITS_MESSAGE =
+  'Your question edits are in your bank, but participants do not get them until you update this quiz.';
 export const DRAFT_COPY_EXPLANATION =
   'People have already started this quiz, so it stays as it is and their marks will not change. Saving makes a draft copy that you can publish.';
 

@@ -56,12 +56,22 @@ test('a provider signs the author in', async () => {
 });
 
 test('a refused token leads to Sign in with an explanation', async () => {
+  app.author.session.accessToken += 'altered';
+  await app.storeSession();
+
+  app.launch();
+
+  await expectText(/^Your session has ended/);
+});
+
+test('an account deleted elsewhere is removed from this device', async () => {
   await app.storeSession();
   await app.author.sendRequest('DELETE', '/me');
 
   app.launch();
 
-  await expectText(/^Your session has ended/);
+  await expectText('We will email you a 6-digit code.');
+  expect(await listStoredDocuments()).toEqual([]);
 });
 
 test('the organization is saved', async () => {

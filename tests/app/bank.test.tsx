@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import {
+  expectLabel,
   expectText,
   fillField,
   findControl,
@@ -39,7 +40,7 @@ test('2. Manual question', async () => {
   await pressControl('Option 1 is correct', 'checkbox');
   await pressControl('Save');
 
-  expect(await findControl('Which gas do plants take in?, Medium, Single choice')).toBeOnTheScreen();
+  await expectLabel('Which gas do plants take in?, Medium, Single choice');
 });
 
 test('3. Search and filter', async () => {
@@ -92,7 +93,7 @@ test("the author's own tags are suggested", async () => {
 
   await pressControl('Add tag fractions');
 
-  expect(await findControl('Remove tag fractions')).toBeOnTheScreen();
+  await expectLabel('Remove tag fractions');
 });
 
 test('a double tap on "Save and add another" creates one question', async () => {

@@ -151,3 +151,38 @@ test('editing a quiz that has attempts publishes a copy and can close the origin
     ]),
   );
 });
+
+test('leaving a published quiz after editing one of its questions asks first', async () => {
+  await app.author.publishQuiz({ questions: [{ stem: 'Tpyo' }] });
+  await openEditMenuItem();
+  await pressControl('1. Tpyo');
+  await fillField('Question', 'Typo');
+
+  await pressControls('Save', 'Go back');
+
+  await expectText('Discard your changes?');
+});
+
+test('a restored new form never overwrites the quiz that its unanswered save created', async () => {
+  await app.launchSignedIn();
+  await pressControl('Create');
+  await fillField('Title', 'Friday');
+  const id = app.device.generateId.mock.results[0].value;
+  await app.author.sendRequest('POST', '/quizzes', { id, title: 'Monday' });
+
+  app.restart();
+  await pressControls('New quiz', 'Save draft');
+
+  await expectText('Quiz saved.');
+  expect(await app.author.listQuizzes()).toMatchObject([{ title: 'Friday' }, { title: 'Monday' }]);
+});
+
+test('Edit on a replaced quiz opens its newest version', async () => {
+  await app.author.replaceQuiz(await app.author.publishQuiz(), 'Plants, corrected');
+  await app.launchSignedIn();
+  await pressControl('Closed, 1', 'tab');
+
+  await pressControls('More actions for Plants', 'Edit');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Plants, corrected');
+});

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, fillField, findControl, pressControl, pressControls } from '@tests/support/appActions';
+import {
+  expectLabel,
+  expectText,
+  fillField,
+  findControl,
+  pressControl,
+  pressControls,
+} from '@tests/support/appActions';
 import { findFreePort } from '@tests/support/devServer';
 import { setUpApp } from '@tests/support/testApp';
 
@@ -52,7 +59,7 @@ describe('with a working AI service', () => {
 
     await pressControl('Save 5 to bank');
 
-    expect(await findControl('Remove question 5')).toBeOnTheScreen();
+    await expectLabel('Remove question 5');
   });
 
   test('a refused PDF is an inline error until it is removed', async () => {
@@ -105,7 +112,7 @@ describe('with an AI service that does not answer', () => {
     await generateFromPrompt();
 
     await expectText('The AI service could not be reached. Your bank has not changed.');
-    expect(await findControl('Retry')).toBeOnTheScreen();
+    await expectLabel('Retry');
     expect(await app.author.listQuestions()).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import {
   chooseOptions,
+  expectLabel,
   expectText,
   fillField,
   findControl,
@@ -131,5 +131,16 @@ test('the result shows the leaderboard if the quiz has one', async () => {
 
   await submitQuiz();
 
-  expect(await screen.findByLabelText('Rank 1, Mateo, 0 of 1')).toBeOnTheScreen();
+  await expectLabel('Rank 1, Mateo, 0 of 1');
+});
+
+test('the rank follows later submissions', async () => {
+  const quiz = await startQuiz({ leaderboardOn: true, showAnswers: true });
+  await submitQuiz();
+  await expectText('#1');
+  await app.author.submitAnswers(quiz, 'Ben', 'Right');
+
+  await pressControl('Leaderboard', 'tab');
+
+  await expectText('#2');
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, findControl, pressControl, pressControls } from '@tests/support/appActions';
+import { expectLabel, expectText, pressControl, pressControls } from '@tests/support/appActions';
 import { setUpApp } from '@tests/support/testApp';
 import { buildNumberedQuestions, type PublishedQuiz } from '@tests/support/testAuthor';
 
@@ -23,14 +23,14 @@ test('11. Leaderboard', async () => {
 
   await openResults('Leaderboard');
 
-  expect(await screen.findByLabelText('Rank 1, Zoë, 1 of 2')).toBeOnTheScreen();
+  await expectLabel('Rank 1, Zoë, 1 of 2');
 });
 
 test('a quiz without submissions offers Share', async () => {
   await openResults();
 
   await expectText('No submissions yet');
-  expect(await findControl('Share')).toBeOnTheScreen();
+  await expectLabel('Share');
 });
 
 test('a late attempt that the author counts is marked late', async () => {
@@ -43,7 +43,7 @@ test('a late attempt that the author counts is marked late', async () => {
   await expectText(/You chose to count them/);
   await pressControls('Go back', 'Back to results');
 
-  expect(await findControl(/^Noor, 1 of 2, 50%, Late/)).toBeOnTheScreen();
+  await expectLabel(/^Noor, 1 of 2, 50%, Late/);
 });
 
 describe('with two submissions', () => {
@@ -76,17 +76,13 @@ describe('with two submissions', () => {
     await pressControls(/^Zoë, /, 'Delete this attempt', 'Delete attempt');
     await pressControl('Performance', 'tab');
 
-    expect(await screen.findByLabelText('Lowest 100%')).toBeOnTheScreen();
+    await expectLabel('Lowest 100%');
   });
 
   test('the chart has a text alternative', async () => {
     await openResults('Performance');
 
-    expect(
-      await screen.findByLabelText(
-        'Score distribution. 50% to under 60%: 1 submission. 90% or more: 1 submission.',
-      ),
-    ).toBeOnTheScreen();
+    await expectLabel('Score distribution. 50% to under 60%: 1 submission. 90% or more: 1 submission.');
   });
 
   test('a question opens how many chose each option', async () => {
@@ -94,7 +90,7 @@ describe('with two submissions', () => {
 
     await pressControl('2. Stem 2, 50% correct');
 
-    expect(await screen.findByLabelText('Wrong, wrong, 1 of 2')).toBeOnTheScreen();
+    await expectLabel('Wrong, wrong, 1 of 2');
   });
 
   test("the exported CSV keeps its byte order mark and uses the device's time zone", async () => {

@@ -30,7 +30,11 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function expectText(text: Name) {
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
+}
+
+export async function expectLabel(label: Name) {
+  await waitFor(() => expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen());
 }
 
 export async function startAttempt(name = 'Mateo') {

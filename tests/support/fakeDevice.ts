@@ -22,6 +22,7 @@ export async function createFakeDevice(): Promise<FakeDevice> {
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     openDatabase: async () => database,
+    deleteCachedFiles: jest.fn(),
     generateId: jest.fn(() => randomUUID()),
     getRegionCode: jest.fn(() => 'GB'),
     getTimeZone: () => 'Asia/Kolkata',

@@ -27,6 +27,8 @@ interface Props {
   isCompact?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  isInert?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +40,7 @@ export function Button({
   isCompact,
   isBusy,
   isDisabled,
+  isInert,
   style,
 }: Props) {
   const colors = useColors();
@@ -47,7 +50,7 @@ export function Button({
       label={label}
       onPress={onPress}
       aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isDisabled || isBusy || isInert}
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },

@@ -3,12 +3,19 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog(props: { onConfirm(): unknown; onClose(): void }) {
+export function DiscardDialog({
+  message = 'They have not been saved.',
+  ...props
+}: {
+  message?: string;
+  onConfirm(): unknown;
+  onClose(): void;
+}) {
   return (
     <ConfirmDialog
       {...props}
       title="Discard your changes?"
-      message="They have not been saved."
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
@@ -24,7 +31,10 @@ interface LeaveGuard {
 }
 
 /** Asks before the header's button, Android's back button or the iOS swipe leaves unsaved changes. */
-export function useLeaveGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): LeaveGuard {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  { onDiscard, message }: { onDiscard?(): void; message?: string } = {},
+): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isAllowedRef = useRef(false);
@@ -41,7 +51,11 @@ export function useLeaveGuard(hasUnsavedChanges: boolean, onDiscard?: () => void
 
   return {
     dialog: blockedAction && (
-      <DiscardDialog onConfirm={() => discardChanges(blockedAction)} onClose={() => setBlockedAction(null)} />
+      <DiscardDialog
+        message={message}
+        onConfirm={() => discardChanges(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
     ),
     allowLeaving() {
       isAllowedRef.current = true;

@@ -1,9 +1,11 @@
 import { shadows } from '@core/tokens';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { layout } from '@/constants/layout';
+import { createThemedStyles } from '@/constants/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -29,12 +31,8 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-function renderToast({
-  type,
-  text1,
-  isVisible,
-  props: { onRetry },
-}: ToastConfigParams<{ onRetry?(): void }>) {
+function ToastCard({ type, text1, isVisible, props: { onRetry } }: ToastConfigParams<{ onRetry?(): void }>) {
+  const styles = useStyles();
   const isError = type === 'error';
   return (
     <View aria-hidden={!isVisible} style={[layout.column, styles.frame]}>
@@ -59,6 +57,10 @@ function renderToast({
   );
 }
 
+function renderToast(params: ComponentProps<typeof ToastCard>) {
+  return <ToastCard {...params} />;
+}
+
 /** Toasts appear at the top, where neither the keyboard nor a screen's main button is. */
 export function ToastHost() {
   return (
@@ -66,7 +68,7 @@ export function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   frame: { pointerEvents: 'box-none' },
-  card: { minHeight: 56, paddingVertical: 8, boxShadow: shadows.raised },
-});
+  card: { minHeight: 56, paddingVertical: 8, borderColor: colors.inputBorder, boxShadow: shadows.raised },
+}));

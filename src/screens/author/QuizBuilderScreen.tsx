@@ -1,4 +1,5 @@
 import { QuizBuilder } from '@/components/author/builder/QuizBuilder';
+import { OfflineBanner } from '@/components/author/OfflineBanner';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -15,6 +16,7 @@ export function QuizBuilderScreen({ route }: ScreenProps<'QuizBuilder'>) {
     return (
       <Screen>
         <ScreenHeader title={quizId ? 'Edit quiz' : 'New quiz'} leaveButton="back" />
+        <OfflineBanner restriction="Connect to edit this quiz. Any unsaved changes are kept." />
         <LoadingState query={bankQuery.data ? quizQuery : bankQuery} />
       </Screen>
     );

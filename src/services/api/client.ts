@@ -9,6 +9,7 @@ const client = create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 interface Credentials {
   accessToken: string;
   onRefused(): void;
+  onAccountDeleted(): void;
 }
 
 let credentials: Credentials | null = null;
@@ -40,7 +41,10 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Axi
   if (response.status < 400) return response;
 
   const error = createResponseError(response.status, response.data);
-  if (getErrorCode(error) === 'unauthorized' && sentCredentials === credentials) credentials?.onRefused();
+  if (sentCredentials === credentials) {
+    if (getErrorCode(error) === 'unauthorized') credentials?.onRefused();
+    if (getErrorCode(error) === 'account_deleted') credentials?.onAccountDeleted();
+  }
   throw error;
 }
 

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { deleteCachedFiles } from './cachedFiles';
 import { expoSharing } from './expoSharing';
 
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
@@ -57,7 +58,7 @@ test('a PDF is shared under its name, with its type and an iPad anchor', async (
   await expoSharing.shareFile(await expoSharing.createPdf('Plants.pdf', A4_JOB));
 
   expect(shareAsync).toHaveBeenCalledWith(
-    `${Paths.cache.uri}Plants.pdf`,
+    `${Paths.cache.uri}exports/Plants.pdf`,
     expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf', anchor: expect.anything() }),
   );
 });
@@ -76,6 +77,14 @@ test('a second CSV of the same name replaces the first', async () => {
   const { uri } = await expoSharing.createCsv('Plants.csv', new Uint8Array([4]));
 
   expect([...(await new File(uri).bytes())]).toEqual([4]);
+});
+
+test('an exported CSV is deleted with the cached files', async () => {
+  const { uri } = await expoSharing.createCsv('Plants.csv', new Uint8Array([1]));
+
+  deleteCachedFiles();
+
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('an image is saved with the write-only permission', async () => {

@@ -1,11 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { getExportFile } from './cachedFiles';
 import { ignoreCancellation } from './cancellation';
 import type { LocalFile, MimeType, PrintJob, SharingServices } from './types';
 
@@ -18,7 +19,7 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<MimeType, string> = {
 
 /** Gives a file with a random name the name that its recipient should see. */
 async function moveToCache(sourceUri: string, name: string, mimeType: MimeType): Promise<LocalFile> {
-  const destination = new File(Paths.cache, name);
+  const destination = getExportFile(name);
   await new File(sourceUri).move(destination, { overwrite: true });
   return { uri: destination.uri, name, mimeType };
 }
@@ -46,7 +47,7 @@ export const expoSharing: SharingServices = {
   },
 
   async createCsv(name, content) {
-    const file = new File(Paths.cache, name);
+    const file = getExportFile(name);
     file.create({ overwrite: true });
     file.write(content);
     return { uri: file.uri, name, mimeType: 'text/csv' };

@@ -6,6 +6,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { deleteCachedFiles } from './cachedFiles';
 import type { SqlDatabase, SystemServices } from './types';
 
 // NetInfo would otherwise poll a Google address. The server can be on a LAN that has no internet access.
@@ -23,6 +24,7 @@ export const expoSystem: SystemServices = {
   },
   storage: AsyncStorage,
   openDatabase: () => (database ??= openDatabaseAsync('quizfern.db')),
+  deleteCachedFiles,
   generateId: randomUUID,
   getRegionCode: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone,

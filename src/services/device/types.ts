@@ -42,6 +42,8 @@ export interface SystemServices {
   secureStorage: Omit<KeyValueStorage, 'getAllKeys'>;
   storage: KeyValueStorage;
   openDatabase(): Promise<SqlDatabase>;
+  /** Deletes the app's copies of exported and picked files. */
+  deleteCachedFiles(): void;
   generateId(): string;
   getRegionCode(): string | null;
   getTimeZone(): string | null;

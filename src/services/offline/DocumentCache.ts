@@ -12,6 +12,7 @@ export class DocumentCache extends Observable {
   private readonly database: SqlDatabase;
   private readonly authorId: string;
   private isClosed = false;
+  private lastStatement: Promise<unknown> = Promise.resolve();
 
   constructor(database: SqlDatabase, authorId: string) {
     super();
@@ -31,11 +32,17 @@ export class DocumentCache extends Observable {
     return this.documents.get(key) as Documents[Key] | undefined;
   }
 
+  /** Returns whether there is a builder form or an AI card that is not on the server. */
+  hasUnsavedWork(): boolean {
+    const hasQuizForm = [...this.documents.keys()].some((key) => key.startsWith('quizForm:'));
+    return hasQuizForm || this.getDocument('generationJob')?.status === 'done';
+  }
+
   async setDocument<Key extends DocumentKey>(key: Key, document: Documents[Key]): Promise<void> {
     if (this.isClosed || document === this.documents.get(key)) return;
     this.documents.set(key, document);
     this.notifyListeners();
-    await this.database.runAsync('REPLACE INTO documents (author_id, key, json) VALUES (?, ?, ?)', [
+    await this.runStatement('REPLACE INTO documents (author_id, key, json) VALUES (?, ?, ?)', [
       this.authorId,
       key,
       JSON.stringify(document),
@@ -56,18 +63,22 @@ export class DocumentCache extends Observable {
   async deleteDocument(key: DocumentKey): Promise<void> {
     this.documents.delete(key);
     this.notifyListeners();
-    await this.database.runAsync('DELETE FROM documents WHERE author_id = ? AND key = ?', [
-      this.authorId,
-      key,
-    ]);
+    await this.runStatement('DELETE FROM documents WHERE author_id = ? AND key = ?', [this.authorId, key]);
   }
 
   async deleteAllDocuments(): Promise<void> {
-    await this.database.runAsync('DELETE FROM documents WHERE author_id = ?', [this.authorId]);
+    await this.runStatement('DELETE FROM documents WHERE author_id = ?', [this.authorId]);
   }
 
   /** Ignores later writes, so that a response that arrives after sign-out stores nothing. */
   close(): void {
     this.isClosed = true;
+  }
+
+  /** Runs statements in the order of the calls. expo-sqlite would run them concurrently. */
+  private runStatement(sql: string, parameters: string[]): Promise<unknown> {
+    const statement = this.lastStatement.then(() => this.database.runAsync(sql, parameters));
+    this.lastStatement = statement.catch(() => undefined);
+    return statement;
   }
 }

@@ -2,16 +2,18 @@ import type { QuizDetail } from '@core/api/generated';
 
 import { Notice } from '@/components/common/Notice';
 import type { QuizFormHandle } from '@/hooks/useQuizForm';
-import { describeBankChanges, DRAFT_COPY_EXPLANATION } from '@/utils/quizForm';
+import { describeBankChanges, DRAFT_COPY_EXPLANATION, UNPUBLISHED_EDITS_MESSAGE } from '@/utils/quizForm';
 
 export function BuilderNotices({
   quiz,
   quizForm,
+  hasEditedQuestions,
 }: {
   quiz: QuizDetail | undefined;
   quizForm: QuizFormHandle;
+  hasEditedQuestions: boolean;
 }) {
-  const bankChanges = quiz && describeBankChanges(quiz);
+  const bankChanges = hasEditedQuestions ? UNPUBLISHED_EDITS_MESSAGE : quiz && describeBankChanges(quiz);
   return (
     <>
       {quizForm.isRestored && (

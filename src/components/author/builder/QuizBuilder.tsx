@@ -12,11 +12,14 @@ import { showSuccessToast } from '@/components/common/Toast';
 import { QUIZ_STATUS_LABELS } from '@/constants/labels';
 import { layout } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
+import { useHasEditedQuestions } from '@/hooks/useHasEditedQuestions';
+import { useHasJustGainedFocus } from '@/hooks/useHasJustGainedFocus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuizForm } from '@/hooks/useQuizForm';
 import { useQuizMutations } from '@/hooks/useQuizzes';
 import { useStackNavigation } from '@/navigation/routes';
 import type { BankQuestion } from '@/services/offline/bank';
+import { UNPUBLISHED_EDITS_MESSAGE } from '@/utils/quizForm';
 import { validateForm } from '@/utils/validateForm';
 
 import { BuilderNotices } from './BuilderNotices';
@@ -34,7 +37,13 @@ export function QuizBuilder({ quiz, bankQuestions, addedQuestionIds }: Props) {
   const isOnline = useIsOnline();
   const { saveQuiz, changeStatus } = useQuizMutations();
   const quizForm = useQuizForm(quiz, addedQuestionIds);
-  const leaveGuard = useLeaveGuard(quizForm.hasChanges, quizForm.deleteStoredForm);
+  const hasEditedQuestions = useHasEditedQuestions(quiz, bankQuestions);
+  const leaveGuard = useLeaveGuard(quizForm.hasChanges || hasEditedQuestions, {
+    onDiscard: quizForm.deleteStoredForm,
+    message: hasEditedQuestions ? UNPUBLISHED_EDITS_MESSAGE : undefined,
+  });
+  // Publish cannot be undone, and is where the Save button of the previous screen was.
+  const hasJustGainedFocus = useHasJustGainedFocus();
   const [isAskingAboutOriginal, setIsAskingAboutOriginal] = useState(false);
   const { form, values } = quizForm;
   const isNewVersion = quiz !== undefined && (quiz.originalQuizId !== null || quiz.attemptCount > 0);
@@ -75,7 +84,7 @@ export function QuizBuilder({ quiz, bankQuestions, addedQuestionIds }: Props) {
     if (isNewVersion && !options) return setIsAskingAboutOriginal(true);
     const savedQuiz = await saveQuiz(validValues, !quiz);
     // A retry then writes to the same draft copy, even if this publish succeeds without a response.
-    form.setValue('id', savedQuiz.id);
+    await quizForm.markSaved(savedQuiz.id);
     await changeStatus(savedQuiz.id, 'publish', options);
     await finishEditing();
     navigation.replace('Share', { quizId: savedQuiz.id });
@@ -100,7 +109,7 @@ export function QuizBuilder({ quiz, bankQuestions, addedQuestionIds }: Props) {
       <OfflineBanner restriction="Connect to preview, save or publish. Your changes stay on this device." />
       <QuizFields quizForm={quizForm} bankQuestions={bankQuestions}>
         <FieldError message={saving.errorMessage ?? publishing.errorMessage} />
-        <BuilderNotices quiz={quiz} quizForm={quizForm} />
+        <BuilderNotices quiz={quiz} quizForm={quizForm} hasEditedQuestions={hasEditedQuestions} />
       </QuizFields>
       <ScreenFooter>
         <Button
@@ -115,14 +124,19 @@ export function QuizBuilder({ quiz, bankQuestions, addedQuestionIds }: Props) {
           <Button
             label="Publish"
             isBusy={publishing.isPending}
+            isInert={hasJustGainedFocus}
             isDisabled={!isOnline || saving.isPending}
             onPress={publishing.run}
             style={layout.fill}
           />
         )}
       </ScreenFooter>
-      {isAskingAboutOriginal && (
-        <PublishCopyDialog onPublish={publishing.run} onClose={() => setIsAskingAboutOriginal(false)} />
+      {quiz && isAskingAboutOriginal && (
+        <PublishCopyDialog
+          originalQuizId={quiz.originalQuizId ?? quiz.id}
+          onPublish={publishing.run}
+          onClose={() => setIsAskingAboutOriginal(false)}
+        />
       )}
       {leaveGuard.dialog}
     </>

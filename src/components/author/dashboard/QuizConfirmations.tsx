@@ -3,6 +3,7 @@ import { formatCount } from '@core/formatting';
 
 import { Confirmation } from '@/components/common/ConfirmDialog';
 import { showSuccessToast } from '@/components/common/Toast';
+import { useAnsweringText } from '@/hooks/useAnsweringText';
 import { useQuizActivity, useQuizMutations } from '@/hooks/useQuizzes';
 
 interface Props {
@@ -10,23 +11,16 @@ interface Props {
   onClose(): void;
 }
 
-function describeAnswering(quiz: QuizSummary, answeringCount: number | undefined): string {
-  if (answeringCount === 0) return 'Nobody is answering right now.';
-  const period = quiz.timeLimitMin ? 'their time limit' : '10 minutes';
-  if (answeringCount === undefined) return `Anyone still answering can finish within ${period}.`;
-  return `${formatCount(answeringCount, 'person is', 'people are')} still answering, and can finish within ${period}.`;
-}
-
 export function CloseConfirmation({ quiz, onClose }: Props) {
   const { changeStatus } = useQuizMutations();
-  const activity = useQuizActivity(quiz.id).data;
+  const answeringText = useAnsweringText(quiz.id);
 
   async function closeQuiz(): Promise<void> {
     await changeStatus(quiz.id, 'close');
     showSuccessToast('Quiz closed.');
   }
 
-  const message = `Nobody can start it until you reopen it. ${describeAnswering(quiz, activity?.answeringCount)}`;
+  const message = `Nobody can start it until you reopen it. ${answeringText}`;
   return <Confirmation message={message} confirmLabel="Close quiz" onConfirm={closeQuiz} onClose={onClose} />;
 }
 

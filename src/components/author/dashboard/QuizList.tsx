@@ -1,9 +1,10 @@
 import type { QuizStatus, QuizSummary } from '@core/api/generated';
-import { radii, shadows } from '@core/tokens';
+import { radii } from '@core/tokens';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { listChoices, QUIZ_STATUS_LABELS } from '@/constants/labels';
@@ -82,13 +83,15 @@ export function QuizList({ quizzes, query }: { quizzes: QuizSummary[]; query: Lo
         )}
       />
       <View style={[layout.column, styles.buttonRow, { bottom: bottomPadding }]}>
-        <Button
-          label="New quiz"
-          icon="add"
-          isDisabled={!isOnline}
-          onPress={openBuilder}
-          style={styles.button}
-        />
+        <Card isRaised style={styles.buttonCard}>
+          <Button
+            label="New quiz"
+            icon="add"
+            isDisabled={!isOnline}
+            onPress={openBuilder}
+            style={styles.button}
+          />
+        </Card>
       </View>
       {menuQuiz && <QuizMenu quiz={menuQuiz} onClose={() => setMenuQuiz(null)} />}
     </>
@@ -98,5 +101,7 @@ export function QuizList({ quizzes, query }: { quizzes: QuizSummary[]; query: Lo
 const styles = StyleSheet.create({
   tabs: { paddingTop: 12 },
   buttonRow: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
-  button: { minHeight: 52, paddingHorizontal: 18, borderRadius: radii.raisedCard, boxShadow: shadows.raised },
+  // An opaque backing, because the disabled button is translucent.
+  buttonCard: { padding: 0, borderWidth: 0 },
+  button: { minHeight: 52, paddingHorizontal: 18, borderRadius: radii.raisedCard },
 });

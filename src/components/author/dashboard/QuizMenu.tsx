@@ -1,4 +1,5 @@
 import type { QuizSummary } from '@core/api/generated';
+import { formatCount } from '@core/formatting';
 import { useState } from 'react';
 
 import { Confirmation } from '@/components/common/ConfirmDialog';
@@ -6,13 +7,15 @@ import { FieldError } from '@/components/common/FieldError';
 import { ListGroup, ListRow } from '@/components/common/List';
 import { Notice } from '@/components/common/Notice';
 import { Overlay } from '@/components/common/Overlay';
-import { showSuccessToast } from '@/components/common/Toast';
+import { showErrorToast, showSuccessToast } from '@/components/common/Toast';
 import { useDevice } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
+import { useDocument } from '@/hooks/useDocument';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuizMutations } from '@/hooks/useQuizzes';
 import { useStackNavigation } from '@/navigation/routes';
 import { DRAFT_COPY_EXPLANATION } from '@/utils/quizForm';
+import { findLatestVersion } from '@/utils/quizVersions';
 
 import { CloseConfirmation, DeleteConfirmation } from './QuizConfirmations';
 
@@ -22,6 +25,7 @@ export function QuizMenu({ quiz, onClose }: { quiz: QuizSummary; onClose(): void
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const { changeStatus, duplicateQuiz } = useQuizMutations();
+  const quizzes = useDocument('quizzes');
   const [copyId] = useState(useDevice().generateId);
   const [confirmation, setConfirmation] = useState<keyof typeof CONFIRMATION_TITLES | null>(null);
 
@@ -31,14 +35,19 @@ export function QuizMenu({ quiz, onClose }: { quiz: QuizSummary; onClose(): void
   }
 
   function editQuiz(): void {
-    if (quiz.attemptCount > 0 && !quiz.draftCopyId) setConfirmation('edit');
-    else openScreen('QuizBuilder', quiz.draftCopyId ?? quiz.id);
+    const latestVersion = findLatestVersion(quiz, quizzes ?? []);
+    if (latestVersion === quiz && quiz.attemptCount > 0) return setConfirmation('edit');
+    openScreen('QuizBuilder', latestVersion.id);
+    if (latestVersion !== quiz) showSuccessToast('This is the newest version of the quiz.');
   }
 
-  const duplication = useAction(
-    async () => openScreen('QuizBuilder', (await duplicateQuiz(quiz.id, copyId)).id),
-    'dialog',
-  );
+  const duplication = useAction(async () => {
+    const copy = await duplicateQuiz(quiz.id, copyId);
+    const missingCount = quiz.questionCount - copy.questionCount;
+    openScreen('QuizBuilder', copy.id);
+    if (missingCount > 0)
+      showErrorToast(`The copy leaves out ${formatCount(missingCount, 'question')} that you deleted.`);
+  }, 'dialog');
   const reopening = useAction(async () => {
     await changeStatus(quiz.id, 'reopen');
     onClose();

@@ -36,7 +36,7 @@ export function ShareCard({ quiz, onCopy }: { quiz: SharedQuiz; onCopy(): void }
         </Text>
       </View>
       <View style={[layout.row, styles.link]}>
-        <Text selectable color="textSecondary" style={layout.fill}>
+        <Text numberOfLines={1} ellipsizeMode="middle" color="textSecondary" style={layout.fill}>
           {removeScheme(quiz.shareUrl)}
         </Text>
         <Button label="Copy" icon="copy-outline" variant="tonal" isCompact onPress={onCopy} />

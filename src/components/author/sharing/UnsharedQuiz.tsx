@@ -68,8 +68,12 @@ function StatusOffer({ quiz }: { quiz: QuizSummary }) {
         isBusy={statusChange.isPending}
         onPress={quiz.originalQuizId ? () => setIsAskingAboutOriginal(true) : statusChange.run}
       />
-      {isAskingAboutOriginal && (
-        <PublishCopyDialog onPublish={statusChange.run} onClose={() => setIsAskingAboutOriginal(false)} />
+      {quiz.originalQuizId && isAskingAboutOriginal && (
+        <PublishCopyDialog
+          originalQuizId={quiz.originalQuizId}
+          onPublish={statusChange.run}
+          onClose={() => setIsAskingAboutOriginal(false)}
+        />
       )}
     </EmptyState>
   );
