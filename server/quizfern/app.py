@@ -20,6 +20,7 @@ from quizfern.http.error_handlers import register_error_handlers
 from quizfern.http.security_headers import SecurityHeadersMiddleware
 from quizfern.pages.app_links import router as app_links_router
 from quizfern.pages.router import router as pages_router
+from quizfern.pages.web_build import get_web_build
 from quizfern.settings import Settings
 
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -31,6 +32,8 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Finish what the previous process left incomplete.
     purge_deleted_authors(context)
     fail_interrupted_jobs(context, created_until=context.get_time())
+    # Compress the page's files now, and not during the first request.
+    get_web_build(context.settings.web_build_directory)
     # By default, garbage collection takes a third of the time of a large response.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)

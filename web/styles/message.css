@@ -45,9 +45,3 @@
   text-align: center;
   text-transform: uppercase;
 }
-.placeholder {
-  display: grid;
-  gap: 8px;
-  padding-block: 96px;
-  color: var(--textMuted);
-}

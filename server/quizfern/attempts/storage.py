@@ -8,7 +8,6 @@ from sqlalchemy import Connection, insert, select, update
 
 from quizfern.attempts.deadlines import MILLISECOND
 from quizfern.attempts.queries import DeviceAttempt
-from quizfern.attempts.ranking import update_best_submission
 from quizfern.attempts.schemas import ResponseInput, ScoredResponse
 from quizfern.attempts.scoring import calculate_score, score_response
 from quizfern.models import Attempt, Response, Submission
@@ -36,7 +35,7 @@ def insert_submission(
             "max_score": score.max_score,
             "duration_ms": calculate_duration_ms(attempt.started_at, submitted_at),
             "is_late": is_late,
-            # True for a first submission; update_best_submission corrects it for a later one.
+            # True for a first submission; for a later one, the caller runs update_best_submission.
             "is_best": True,
         },
     )
@@ -55,7 +54,6 @@ def insert_submission(
     ]
     if response_rows:
         connection.execute(INSERT_RESPONSE, response_rows)
-    update_best_submission(connection, attempt.participant)
 
 
 def store_late_responses(

@@ -47,6 +47,8 @@ def accept_submission(
         lateness = calculate_lateness(attempt.started_at, quiz.time_limit_min, quiz.closed_at, received_at)
         if lateness is None:
             storage.insert_submission(connection, attempt, responses, received_at)
+            if len(attempts_by_id) > 1:
+                ranking.update_best_submission(connection, attempt.participant)
             return build_result(connection, quiz, attempt, len(attempts_by_id), responses, received_at)
 
         storage.store_late_responses(connection, attempt.id, submission.responses, received_at, lateness)

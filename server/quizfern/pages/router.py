@@ -48,8 +48,9 @@ def serve_file(settings: Settings, request: Request, path: str, cache_control: s
     if file is None:
         raise NotFoundError("file")
     headers = {"Cache-Control": cache_control, "Vary": "Accept-Encoding"}
-    if "gzip" in request.headers.get("Accept-Encoding", ""):
-        return Response(
-            file.gzip_content, headers=headers | {"Content-Encoding": "gzip"}, media_type=file.media_type
-        )
+    for encoding, content in file.contents_by_encoding.items():
+        if encoding in request.headers.get("Accept-Encoding", ""):
+            return Response(
+                content, headers=headers | {"Content-Encoding": encoding}, media_type=file.media_type
+            )
     return Response(file.content, headers=headers, media_type=file.media_type)

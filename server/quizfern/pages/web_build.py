@@ -7,6 +7,8 @@ from functools import lru_cache
 from pathlib import Path
 from typing import NotRequired, TypedDict
 
+import brotli
+
 MANIFEST_PATH = Path(".vite/manifest.json")
 MEDIA_TYPES = {".js": "text/javascript", ".css": "text/css", ".svg": "image/svg+xml", ".png": "image/png"}
 
@@ -30,7 +32,8 @@ class EntryAssets:
 class BuildFile:
     media_type: str
     content: bytes
-    gzip_content: bytes
+    # Smallest first.
+    contents_by_encoding: dict[str, bytes]
 
 
 @dataclass(frozen=True)
@@ -63,7 +66,9 @@ def load_web_build(directory: Path, _manifest_time_ns: int) -> WebBuild:
 
 def read_file(path: Path) -> BuildFile:
     content = path.read_bytes()
-    return BuildFile(MEDIA_TYPES[path.suffix], content, gzip.compress(content))
+    return BuildFile(
+        MEDIA_TYPES[path.suffix], content, {"br": brotli.compress(content), "gzip": gzip.compress(content)}
+    )
 
 
 def collect_assets(manifest: dict[str, ManifestChunk], chunk: ManifestChunk) -> EntryAssets:

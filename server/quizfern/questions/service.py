@@ -23,9 +23,10 @@ def serialize_bank(connection: Connection, author_id: str) -> bytes:
         select(*(Question.__table__.c[name] for name in field_names))
         .where(Question.author_id == author_id)
         .order_by(Question.created_at.desc(), Question.id)
-    ).all()
+    )
     keys = [to_camel(name) for name in field_names]
-    return to_json({"items": [dict(zip(keys, row, strict=True)) for row in rows]})
+    # A generator, so that each row is released as soon as it is serialized.
+    return to_json({"items": (dict(zip(keys, row, strict=True)) for row in rows)})
 
 
 def get_questions(session: Session, author_id: str, question_ids: Sequence[str]) -> list[Question]:

@@ -16,10 +16,10 @@ from quizfern.models import Attempt, Response, Submission
 from quizfern.models.question import QuestionType
 from quizfern.questions.schemas import QuestionSnapshot
 from quizfern.quizzes.snapshots import load_snapshots
-from quizfern.results.device_numbers import get_device_numbers
+from quizfern.results.device_numbers import AttemptRow, get_device_numbers
 from quizfern.results.spreadsheet_text import escape_cell
 
-BATCH_SIZE = 500
+BATCH_SIZE = 150
 # Without it, Excel reads the file in the system's legacy encoding.
 BYTE_ORDER_MARK = "\ufeff"
 SUBMISSION_HEADINGS = (
@@ -33,6 +33,14 @@ SUBMISSION_HEADINGS = (
     "Submitted at",
     "Late",
 )
+# Plain rows, because ORM objects would take a quarter of the report's time.
+SELECT_RECORDS = select(
+    *Attempt.__table__.c[
+        "id", "participant_name", "normalized_name", "sort_name", "device_token", "attempt_no"
+    ],
+    *Submission.__table__.c["is_best", "score", "max_score", "duration_ms", "submitted_at", "is_late"],
+    Submission.id.label("submission_id"),
+).join_from(Attempt, Submission)
 
 Cells = list[str | float]
 UNANSWERED_CELLS: Cells = ["", 0]
@@ -80,32 +88,28 @@ def build_rows(
     time_zone: tzinfo,
 ) -> list[Cells]:
     """Return a row for each of attempt_ids that has a submission, in the same order."""
-    records = session.execute(
-        select(Attempt, Submission).join(Submission).where(Attempt.id.in_(attempt_ids))
-    ).all()
-    device_numbers = get_device_numbers(session, quiz_id, [attempt for attempt, _ in records])
-    answer_cells = load_answer_cells(session, [submission.id for _, submission in records], questions)
+    records = session.execute(SELECT_RECORDS.where(Attempt.id.in_(attempt_ids))).all()
+    device_numbers = get_device_numbers(session, quiz_id, records)
+    answer_cells = load_answer_cells(session, [record.submission_id for record in records], questions)
     rows_by_attempt_id = {}
-    for attempt, submission in records:
-        cells = build_submission_cells(attempt, submission, device_numbers.get(attempt.id), time_zone)
-        rows_by_attempt_id[attempt.id] = cells + answer_cells[submission.id]
+    for record in records:
+        cells = build_submission_cells(record, device_numbers.get(record.id), time_zone)
+        rows_by_attempt_id[record.id] = cells + answer_cells[record.submission_id]
     return [rows_by_attempt_id[attempt_id] for attempt_id in attempt_ids if attempt_id in rows_by_attempt_id]
 
 
-def build_submission_cells(
-    attempt: Attempt, submission: Submission, device_no: int | None, time_zone: tzinfo
-) -> Cells:
-    name = f"{attempt.participant_name} (device {device_no})" if device_no else attempt.participant_name
+def build_submission_cells(record: AttemptRow, device_no: int | None, time_zone: tzinfo) -> Cells:
+    name = f"{record.participant_name} (device {device_no})" if device_no else record.participant_name
     return [
         escape_cell(name),
-        attempt.attempt_no,
-        "Yes" if submission.is_best else "No",
-        submission.score,
-        submission.max_score,
-        calculate_percent(submission.score, submission.max_score),
-        submission.duration_ms / 1000,
-        submission.submitted_at.astimezone(time_zone).isoformat(sep=" ", timespec="seconds"),
-        "Yes" if submission.is_late else "No",
+        record.attempt_no,
+        "Yes" if record.is_best else "No",
+        record.score,
+        record.max_score,
+        calculate_percent(record.score, record.max_score),
+        record.duration_ms / 1000,
+        record.submitted_at.astimezone(time_zone).isoformat(sep=" ", timespec="seconds"),
+        "Yes" if record.is_late else "No",
     ]
 
 

@@ -2,14 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.orm import Session
 
 from quizfern.models import Attempt
 
+AttemptRow = Row[*tuple[Any, ...]]
 
-def get_device_numbers(session: Session, quiz_id: str, attempts: Sequence[Attempt]) -> dict[str, int]:
+
+def get_device_numbers(
+    session: Session, quiz_id: str, attempts: Sequence[Attempt | AttemptRow]
+) -> dict[str, int]:
     """Return a device number by attempt id, for each of attempts whose name was used on several devices.
 
     The devices that used one name are numbered from 1, in the order of their first start.

@@ -20,6 +20,7 @@ def accept_late_responses(session: Session, attempt: Attempt) -> None:
         insert_submission(
             session.connection(), locked_attempt, scored_responses, attempt.late_received_at, is_late=True
         )
+        update_best_submission(session.connection(), locked_attempt.participant)
 
 
 def delete_attempt(session: Session, attempt: Attempt) -> None:

@@ -4,9 +4,7 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
     <title>{{ title }} · Quizfern</title>
-    {% for path in assets.stylesheets %}
-    <link rel="stylesheet" href="/{{ path }}">
-    {% endfor %}
+    <style>{% include "placeholder.css" %}</style>
     <script type="module" src="/{{ assets.script }}"></script>
     {% for path in assets.imported_scripts %}
     <link rel="modulepreload" href="/{{ path }}">
@@ -28,8 +26,17 @@
   <body>
     <div id="root">
       {# Shown while the script downloads. It also makes the browser load its fonts in that time. #}
-      <div class="column placeholder"><h1 dir="auto">{{ title }}</h1><p dir="auto">{{ description }}</p></div>
+      <div class="placeholder">
+        <b>Quizfern</b>
+        <h1 dir="auto">{{ title }}</h1>
+        <p dir="auto">{{ description }}</p>
+        Loading…
+      </div>
     </div>
+    {# In the head, a stylesheet would hold back the placeholder. The script still waits for it. #}
+    {% for path in assets.stylesheets %}
+    <link rel="stylesheet" href="/{{ path }}">
+    {% endfor %}
     <noscript>Turn on JavaScript to use Quizfern.</noscript>
     <script id="page-data" type="application/json">{{ page_data | tojson }}</script>
   </body>

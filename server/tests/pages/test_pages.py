@@ -86,11 +86,12 @@ def test_unknown_code_is_a_404_page(client):
     assert ParsedPage(response).find_element(property="og:title")["content"] == "Quiz not found."
 
 
-def test_hashed_asset_is_compressed_and_immutable(client):
-    headers = client.get("/assets/quiz-1.js").headers
+@pytest.mark.parametrize(("accepted_encodings", "expected_encoding"), [("gzip", "gzip"), ("gzip, br", "br")])
+def test_hashed_asset_is_compressed_and_immutable(client, accepted_encodings, expected_encoding):
+    headers = client.get("/assets/quiz-1.js", headers={"Accept-Encoding": accepted_encodings}).headers
 
     assert (headers["Content-Encoding"], headers["Cache-Control"]) == (
-        "gzip",
+        expected_encoding,
         "public, max-age=31536000, immutable",
     )
 
