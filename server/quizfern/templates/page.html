@@ -30,7 +30,7 @@
         <b>Quizfern</b>
         <h1 dir="auto">{{ title }}</h1>
         <p dir="auto">{{ description }}</p>
-        Loading…
+        <small>Loading…</small>
       </div>
     </div>
     {# In the head, a stylesheet would hold back the placeholder. The script still waits for it. #}
