@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
   capsule: {
     flexDirection: 'row',
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
