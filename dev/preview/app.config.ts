@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   slug: 'quizfern-preview',
   version,
   platforms: ['web'],
-  web: { favicon: '../../assets/favicon.png' },
+  web: { favicon: require.resolve('../../assets/favicon.png') },
   experiments: { reactCompiler: true },
 };
 
