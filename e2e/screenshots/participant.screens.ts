@@ -22,6 +22,13 @@ for (const [sampleName, sample] of Object.entries(SAMPLES)) {
     });
   }
 
+  test(`page before its script arrives, ${sampleName} text`, async ({ page, pageUser, author }) => {
+    const captureState = createCapture(pageUser, `participant-page/${sampleName}`);
+    await page.route('**/*.js', (route) => route.abort());
+    await page.goto((await author.publishQuiz(sample.quiz)).shareUrl);
+    await captureState('loading', /^Loading/);
+  });
+
   test(`page on a laptop, ${sampleName} text`, async ({ pageUser, author }) => {
     const captureState = createCapture(pageUser, `participant-page/${sampleName}`);
     const laptop = describeDevice(1280, 720);

@@ -26,11 +26,11 @@
   <body>
     <div id="root">
       {# Shown while the script downloads. It also makes the browser load its fonts in that time. #}
-      <div class="placeholder">
+      <div class="placeholder gradient">
         <b>Quizfern</b>
         <h1 dir="auto">{{ title }}</h1>
         <p dir="auto">{{ description }}</p>
-        <small>Loading…</small>
+        <small>Loading… If nothing happens, reload the page.</small>
       </div>
     </div>
     {# In the head, a stylesheet would hold back the placeholder. The script still waits for it. #}
