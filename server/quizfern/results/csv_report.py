@@ -5,7 +5,6 @@ import io
 import json
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import tzinfo
-from functools import cache
 
 from sqlalchemy import Text, cast, func, select
 from sqlalchemy.orm import Session
@@ -19,7 +18,7 @@ from quizfern.quizzes.snapshots import load_snapshots
 from quizfern.results.device_numbers import AttemptRow, get_device_numbers
 from quizfern.results.spreadsheet_text import escape_cell
 
-BATCH_SIZE = 150
+BATCH_SIZE = 300
 # Without it, Excel reads the file in the system's legacy encoding.
 BYTE_ORDER_MARK = "\ufeff"
 SUBMISSION_HEADINGS = (
@@ -118,26 +117,25 @@ def load_answer_cells(
 ) -> dict[int, Cells]:
     """Return each submission's cells by its id: an answer and its points for each of questions."""
     indexes_by_question_id = {question.id: index for index, question in enumerate(questions)}
-
-    # Most responses repeat a few selections, so their JSON is read as text and parsed once.
-    @cache
-    def format_stored_answer(index: int, option_ids_json: str, text_answer: str | None) -> str:
-        return format_answer(questions[index], json.loads(option_ids_json), text_answer)
-
-    rows = session.connection().execute(
-        select(
-            Response.submission_id,
-            Response.question_id,
-            cast(Response.selected_option_ids, Text),
-            Response.text_answer,
-            Response.points_awarded,
-        ).where(Response.submission_id.in_(submission_ids))
+    # Most responses repeat a few answers, so the database groups them and each group is formatted once.
+    # PostgreSQL cannot group by JSON.
+    answer_columns = (
+        Response.question_id,
+        cast(Response.selected_option_ids, Text),
+        Response.text_answer,
+        Response.points_awarded,
+    )
+    groups = session.connection().execute(
+        select(*answer_columns, func.aggregate_strings(cast(Response.submission_id, Text), ","))
+        .where(Response.submission_id.in_(submission_ids))
+        .group_by(*answer_columns)
     )
     cells_by_id = {submission_id: UNANSWERED_CELLS * len(questions) for submission_id in submission_ids}
-    for submission_id, question_id, option_ids_json, text_answer, points in rows.all():
+    for question_id, option_ids_json, text_answer, points, joined_submission_ids in groups:
         index = indexes_by_question_id[question_id]
-        cells_by_id[submission_id][2 * index] = format_stored_answer(index, option_ids_json, text_answer)
-        cells_by_id[submission_id][2 * index + 1] = points
+        answer = format_answer(questions[index], json.loads(option_ids_json), text_answer)
+        for submission_id in map(int, joined_submission_ids.split(",")):
+            cells_by_id[submission_id][2 * index : 2 * index + 2] = answer, points
     return cells_by_id
 
 
